@@ -1,0 +1,77 @@
+import { ALARM_LIMIT } from '../alarms/alarm';
+import type { UpcomingRing } from '../alarms/upcoming';
+import { performedMission } from '../missions/missionRun';
+import { isPending, type Morning } from '../mornings/morning';
+import { MORNING_LENGTH } from '../mornings/timing';
+import { shownStreak, type Situation } from '../Situation';
+import { HOUR } from '../time/units';
+import type { Instant } from '../time/wallClock';
+import { LOST_CARD, outcomeCard, ringingCard } from './cards';
+import type { Card, MorningSpan } from './format';
+import { fixedMoment, wallMoment } from './moment';
+
+/** How long a widget shows an outcome, unless another alarm rings first. */
+export const OUTCOME_LENGTH = 2 * HOUR;
+
+type PlaceCard = (card: Card) => number;
+
+export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Situation): Instant =>
+  deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
+
+function knownOutcomes(situation: Situation, place: PlaceCard): MorningSpan[] {
+  return situation.mornings
+    .slice(-ALARM_LIMIT)
+    .map((morning) => ({
+      result: morning.outcome === 'pending' ? ('lost' as const) : morning.outcome,
+      at: morning.settledAt ? Date.parse(morning.settledAt) : deadlineOf(morning, situation),
+    }))
+    .filter(({ at }) => at + OUTCOME_LENGTH > situation.now)
+    .sort((a, b) => a.at - b.at)
+    .map(({ result, at }) => ({
+      from: fixedMoment(at),
+      until: fixedMoment(at + OUTCOME_LENGTH),
+      card: place(outcomeCard(result, shownStreak(situation).current)),
+    }));
+}
+
+function ringSpans(situation: Situation, rings: readonly UpcomingRing[], place: PlaceCard): MorningSpan[] {
+  const { mornings, run } = situation;
+  const spans: MorningSpan[] = [];
+  let card = 0;
+  let quietAt = -Infinity;
+  for (const morning of mornings.filter(isPending)) {
+    const deadline = deadlineOf(morning, situation);
+    card = place(ringingCard(run ? performedMission(run) : morning, run?.done ?? 0));
+    quietAt = Math.max(quietAt, deadline);
+    spans.push({
+      ring: wallMoment({ date: morning.date, time: morning.setTime }),
+      until: fixedMoment(deadline),
+      card,
+    });
+  }
+  for (const ring of rings) {
+    // An alarm that joins a pending morning shares its mission.
+    if (ring.at >= quietAt) card = place(ringingCard(ring.alarm, 0));
+    quietAt = ring.at + MORNING_LENGTH;
+    spans.push({ from: wallMoment(ring), until: wallMoment(ring, MORNING_LENGTH), card });
+  }
+  return spans;
+}
+
+/** In rising precedence: a newer outcome hides an older one, a ring hides both, and the first deadline leads. */
+export function morningSpans(
+  situation: Situation,
+  rings: readonly UpcomingRing[],
+  place: PlaceCard,
+): MorningSpan[] {
+  const lost = place(LOST_CARD);
+  return [
+    ...knownOutcomes(situation, place),
+    ...rings.map((ring) => ({
+      from: wallMoment(ring, MORNING_LENGTH),
+      until: wallMoment(ring, MORNING_LENGTH + OUTCOME_LENGTH),
+      card: lost,
+    })),
+    ...ringSpans(situation, rings, place).reverse(),
+  ];
+}

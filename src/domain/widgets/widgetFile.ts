@@ -1,0 +1,113 @@
+import { nextRing, ringsOf, type UpcomingRing } from '../alarms/upcoming';
+import { isPending } from '../mornings/morning';
+import { morningId } from '../mornings/morningId';
+import type { Situation } from '../Situation';
+import { daysBetween, type LocalDate, shiftDate, weekdaysFrom } from '../time/calendar';
+import { dateAt, type Instant, toInstant } from '../time/wallClock';
+import { formatDate, formatTime, formatWeekday } from '../time/words';
+import { nextCard, NONE_CARD, silentCard } from './cards';
+import { daySpans } from './daySpans';
+import { type Card, type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
+import { wallMoment } from './moment';
+import { deadlineOf, morningSpans } from './morningSpans';
+
+/** Whole days after today that the file covers at the least. */
+export const DAYS_COVERED = 8;
+
+const midnight = (date: LocalDate) => ({ date, time: '00:00' });
+
+const datesAround = (date: LocalDate, first: number, last: number) =>
+  Array.from({ length: last - first + 1 }, (_, index) => shiftDate(date, first + index));
+
+/** The rings up to an instant and two more, since an entry names the next ring and the one after it. */
+function ringsPast(end: Instant, situation: Situation): UpcomingRing[] {
+  const rings: UpcomingRing[] = [];
+  for (const alarm of situation.alarms) {
+    let beyond = 0;
+    for (const ring of ringsOf(alarm, situation)) {
+      rings.push(ring);
+      if (ring.at >= end && ++beyond === 2) break;
+    }
+  }
+  return rings.sort((a, b) => a.at - b.at).slice(0, rings.filter(({ at }) => at < end).length + 2);
+}
+
+function soundingRings(rings: readonly UpcomingRing[], situation: Situation): UpcomingRing[] {
+  const pending = situation.mornings.filter(isPending);
+  // The set time adds nothing while its early Smart Wake ring is still pending.
+  const isAbsorbed = (ring: UpcomingRing) =>
+    pending.some(
+      (morning) => deadlineOf(morning, situation) > ring.at && morning.id === morningId(ring.alarm.id, ring),
+    );
+  return rings.filter(
+    (ring) =>
+      ring.at > situation.now && !situation.silentAlarmIds.includes(ring.alarm.id) && !isAbsorbed(ring),
+  );
+}
+
+function wordRings(
+  rings: readonly UpcomingRing[],
+  today: LocalDate,
+  { locale, silentAlarmIds }: Situation,
+  place: (card: Card) => number,
+): Ring[] {
+  const cardByAlarm = new Map<string, number>();
+  return rings.map((ring, index) => {
+    const { alarm, date } = ring;
+    const word = silentAlarmIds.includes(alarm.id) ? silentCard : nextCard;
+    const card = cardByAlarm.get(alarm.id) ?? place(word(alarm, locale));
+    cardByAlarm.set(alarm.id, card);
+    // A weekday alone would mislead if it could be shown a week or more ahead.
+    const firstShown = rings[index - 2]?.date ?? today;
+    const day = formatDate(date, daysBetween(firstShown, date) < 7 ? 'weekdayShort' : 'dayAndMonth', locale);
+    return { at: wallMoment(ring), when: `${day} ${formatTime(ring.time, locale)}`, card };
+  });
+}
+
+/** Holds no trace of `now` beyond the date and what has already rung, so it changes only when an entry does. */
+export function widgetFile(situation: Situation): WidgetFile {
+  const { now, offsetAt, locale } = situation;
+  const today = dateAt(now, offsetAt);
+  // From yesterday, because flying west can bring it back.
+  const yesterday = shiftDate(today, -1);
+  const recent = { ...situation, mornings: situation.mornings.filter(({ date }) => date >= yesterday) };
+
+  const lastDay = shiftDate(today, DAYS_COVERED);
+  const nextDate = nextRing(recent)?.date ?? today;
+  const staleDate = nextDate < lastDay ? shiftDate(lastDay, 1) : shiftDate(nextDate, 2);
+  // On the way to a distant alarm, nothing changes between the streak's end and the last week.
+  const dates = datesAround(today, -1, DAYS_COVERED);
+  if (nextDate >= lastDay) dates.push(...datesAround(nextDate, -6, 1).filter((date) => date > lastDay));
+
+  const staleAt = toInstant(midnight(staleDate), offsetAt);
+  const rings = ringsPast(staleAt, { ...recent, now: toInstant(midnight(yesterday), offsetAt) });
+  const sounding = soundingRings(rings, situation).filter(({ at }) => at < staleAt);
+
+  const cards: Card[] = [];
+  const places = new Map<string, number>();
+  const place = (card: Card) => {
+    const key = JSON.stringify(card);
+    const index = places.get(key) ?? cards.push(card) - 1;
+    places.set(key, index);
+    return index;
+  };
+  place(NONE_CARD);
+
+  return {
+    version: WIDGET_FILE_VERSION,
+    liveActivities: situation.liveActivities,
+    words: {
+      next: 'Next:',
+      later: 'Then',
+      until: 'in',
+      left: 'left',
+      week: 'This week',
+      weekdays: weekdaysFrom(1).map((day) => formatWeekday(day, 'weekdayNarrow', locale)),
+    },
+    cards,
+    rings: wordRings(rings, today, situation, place),
+    mornings: morningSpans(situation, sounding, place),
+    days: daySpans(situation, { dates, rings, sounding }),
+    staleFrom: wallMoment(midnight(staleDate)),
+  };
+}
