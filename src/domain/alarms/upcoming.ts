@@ -1,0 +1,55 @@
+import type { Morning } from '../mornings/morning';
+import { morningId, secondMorningId } from '../mornings/morningId';
+import type { Instant, OffsetAt } from '../time/wallClock';
+import type { Alarm } from './alarm';
+import { type Occurrence, occurrencesAfter } from './occurrence';
+
+export interface UpcomingRing extends Occurrence {
+  alarm: Alarm;
+}
+
+export interface Outlook {
+  alarms: readonly Alarm[];
+  mornings: readonly Morning[];
+  now: Instant;
+  offsetAt: OffsetAt;
+}
+
+/**
+ * A set time still ahead has had its morning when the clock was set back, or when Smart Wake rang early. After
+ * an early ring it stays armed until that ring is won or skipped.
+ */
+function isSpent(id: string, mornings: readonly Morning[]): boolean {
+  const first = mornings.findLast((morning) => morning.id === id);
+  if (!first) return false;
+  const rangEarly = Date.parse(first.rangAt) < Date.parse(first.scheduledAt);
+  if (!rangEarly || first.outcome === 'won' || first.outcome === 'skipped') return true;
+  return mornings.some((morning) => morning.id === secondMorningId(id));
+}
+
+/** The set times at which one alarm is still due, in order. Endless for a repeating alarm. */
+export function* ringsOf(
+  alarm: Alarm,
+  { mornings, now, offsetAt }: Omit<Outlook, 'alarms'>,
+): Generator<UpcomingRing, undefined> {
+  if (!alarm.enabled) return;
+  for (const occurrence of occurrencesAfter(alarm, now, offsetAt)) {
+    if (!isSpent(morningId(alarm.id, occurrence), mornings)) yield { ...occurrence, alarm };
+  }
+}
+
+const bySetTime = (a: UpcomingRing, b: UpcomingRing) => a.at - b.at;
+
+export const nextRing = (outlook: Outlook): UpcomingRing | null =>
+  outlook.alarms.flatMap((alarm) => ringsOf(alarm, outlook).next().value ?? []).sort(bySetTime)[0] ?? null;
+
+export function ringsUntil(until: Instant, outlook: Outlook): UpcomingRing[] {
+  const rings: UpcomingRing[] = [];
+  for (const alarm of outlook.alarms) {
+    for (const ring of ringsOf(alarm, outlook)) {
+      if (ring.at > until) break;
+      rings.push(ring);
+    }
+  }
+  return rings.sort(bySetTime);
+}

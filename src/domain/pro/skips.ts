@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+
+import { Refusal } from '../Refusal';
+import type { MonthKey } from '../time/calendar';
+import { monthKeySchema } from '../time/schemas';
+
+export const SKIP_LIMIT = 3;
+
+export const skipsSchema = z.object({
+  /** One for each month in which a skip was used, so moving the date back refills nothing. */
+  ledgers: z.array(z.object({ monthKey: monthKeySchema, used: z.int(), limit: z.int() })),
+  /** The mornings that the latest skip paid for. If the app dies in mid-skip, they are skipped at no second charge. */
+  paidFor: z.array(z.string()),
+});
+export type Skips = z.infer<typeof skipsSchema>;
+
+export const NO_SKIPS_USED: Skips = { ledgers: [], paidFor: [] };
+
+const usedIn = ({ ledgers }: Skips, month: MonthKey) =>
+  ledgers.find(({ monthKey }) => monthKey === month)?.used ?? 0;
+
+export const skipsLeft = (skips: Skips, month: MonthKey): number =>
+  Math.max(0, SKIP_LIMIT - usedIn(skips, month));
+
+export function chargeSkip(skips: Skips, month: MonthKey, morningIds: string[]): Skips {
+  if (skipsLeft(skips, month) === 0) throw new Refusal('You have 0 emergency skips left this month.');
+  const others = skips.ledgers.filter(({ monthKey }) => monthKey !== month);
+  const ledger = { monthKey: month, used: usedIn(skips, month) + 1, limit: SKIP_LIMIT };
+  return { ledgers: [...others, ledger], paidFor: morningIds };
+}

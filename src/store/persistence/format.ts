@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+export const FORMAT_VERSION = 1;
+
+/** Android can't read back an entry much over 2 MB. A month of twenty alarms a day takes an eighth of that. */
+const SIZE_LIMIT = 2_000_000;
+
+const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+
+export type Decoded<T> =
+  | { state: 'whole'; value: T }
+  /** With the readable items of a list. */
+  | { state: 'damaged'; value?: T }
+  | { state: 'newer' };
+
+export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
+
+export function parseJson(text: string): unknown {
+  try {
+    return text.length > SIZE_LIMIT ? undefined : JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function decode<T>(text: string, schema: z.ZodMiniType<T>): Decoded<T> {
+  const envelope = envelopeSchema.safeParse(parseJson(text)).data;
+  if (!envelope) return { state: 'damaged' };
+  if (envelope.version > FORMAT_VERSION) return { state: 'newer' };
+
+  const whole = schema.safeParse(envelope.data);
+  if (whole.success) return { state: 'whole', value: whole.data };
+  if (!Array.isArray(envelope.data)) return { state: 'damaged' };
+  const bad = new Set(whole.error.issues.map(({ path }) => path[0]));
+  return {
+    state: 'damaged',
+    value: schema.safeParse(envelope.data.filter((_, index) => !bad.has(index))).data,
+  };
+}

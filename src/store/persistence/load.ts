@@ -1,0 +1,51 @@
+import type * as z from 'zod/mini';
+
+import { withNotice } from '@/domain/notice';
+import type { StoreServices } from '@/services/Services';
+
+import type { Context } from '../Context';
+import { ERASING, finishErase } from './erase';
+import { readMonths, storedMonths } from './history';
+import { FRESH_RECORDS, RECORD_KEYS, RECORD_SCHEMAS, type Records } from './records';
+import { Shelf } from './Shelf';
+
+async function listKeys(services: StoreServices): Promise<Set<string>> {
+  const keys = await services.storage.getAllKeys();
+  if (!keys.includes(ERASING)) return new Set(keys);
+  await finishErase(services);
+  return listKeys(services);
+}
+
+/** Replaces the stored part of the state with what storage holds. It reads none of the old months. */
+export async function load(context: Context): Promise<void> {
+  const { services, get, set } = context;
+  const keys = await listKeys(services).catch(() => null);
+
+  let setAside = false;
+  const tellOfSetAside = () => {
+    setAside = true;
+    set({ notices: withNotice(get().notices, { kind: 'dataSetAside' }) });
+  };
+  const shelf = new Shelf(services.storage, keys, () => services.device.newUuid(), tellOfSetAside);
+
+  const records = Object.fromEntries(
+    await Promise.all(
+      RECORD_KEYS.map(async (key) => [
+        key,
+        await shelf.read(key, RECORD_SCHEMAS[key] as z.ZodMiniType, FRESH_RECORDS[key]),
+      ]),
+    ),
+  ) as Records;
+  const mornings = await readMonths(shelf, (month) => month >= records.earlier.before);
+
+  context.shelf = shelf;
+  set({
+    ...records,
+    mornings,
+    firstMonth: storedMonths(shelf)[0] ?? null,
+    verdict: records.unseenVerdict ?? get().verdict,
+    // Data that can't be read is no fresh install.
+    ...(shelf.isInDoubt('preferences') && { preferences: { ...records.preferences, onboarded: true } }),
+  });
+  if (setAside) tellOfSetAside();
+}
