@@ -1,0 +1,190 @@
+import { nextOccurrence } from '@/domain/alarms/occurrence';
+import { morningId } from '@/domain/mornings/morningId';
+import { MORNING_LENGTH, REFIRE_DELAY } from '@/domain/mornings/timing';
+import { WEEKDAYS } from '@/domain/time/calendar';
+import { DAY, MINUTE } from '@/domain/time/units';
+import type { Instant, OffsetAt } from '@/domain/time/wallClock';
+
+import { deadlineOf, findPending } from '../mornings';
+import { currentRing, nextTickIn, type Ring, testRing } from '../ring';
+import { wantsSleep } from '../smartWake';
+import { instantOf, type RingState } from '../state';
+
+import { type Access, type Alert, type Local, nextWeekly, type Trigger, usesAlarmKit } from './alert';
+import { type IosState, type Refire, RESTART_AFTER } from './refire';
+import { ALARM_KIT_RING, firstRings, secondHalf, steadyLocal, type Upcoming, upcomingOf } from './standing';
+
+export const NOTIFICATION_LIMIT = 64;
+/** Later mornings' first rings come first, but never leave the nearest morning less than ten minutes. */
+const FIRST_RING_LIMIT = NOTIFICATION_LIMIT - 20;
+/** AlarmKit's own limit is unpublished, and reported to be near 100. Re-fires come on top of this. */
+const ALARM_KIT_LIMIT = 60;
+/** Below this share of the media volume, the app's own ring doesn't count as heard. */
+export const AUDIBLE_VOLUME = 0.3;
+
+/** What iOS should hold after a step. It is the whole future, since no code may run again before it rings. */
+export interface IosPlan {
+  alarms: Alert[];
+  notifications: Alert[];
+  /** Whatever the system is ringing now is to be stopped. */
+  hush: boolean;
+  readSleep: boolean;
+  tickInMs: number | null;
+}
+
+export interface AppRing {
+  sound: string;
+  level: 'full' | 'quiet' | 'silent';
+  throughSilent: boolean;
+}
+
+/** What the app plays for as long as it is running. */
+export function appRing(state: RingState): AppRing | null {
+  const ring = currentRing(state);
+  return (
+    ring && { sound: ring.alarm.sound, level: state.hold?.level ?? 'full', throughSilent: ring.throughSilent }
+  );
+}
+
+export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): IosPlan {
+  const { now } = state.seen;
+  const localNow = now + offsetAt(now) * MINUTE;
+  const onAlarmKit = ({ alarm }: Upcoming) => usesAlarmKit(alarm.ringThroughSilent, access);
+  const upcoming = state.alarms
+    .map((armed) => upcomingOf(armed, offsetAt))
+    .filter((morning) => morning !== null)
+    .sort((a, b) => a.next.at - b.next.at);
+
+  const first = (alarmKit: boolean, limit: number) => {
+    const own = upcoming.filter((morning) => onAlarmKit(morning) === alarmKit);
+    const alerts = own.flatMap((morning) => firstRings(morning, alarmKit, localNow, offsetAt));
+    return earliest(alerts, limit, now, localNow);
+  };
+  const alarms = first(true, ALARM_KIT_LIMIT);
+  const notifications = first(false, FIRST_RING_LIMIT);
+
+  const mornings = upcoming.filter((morning) => !addsNothing(state, morning));
+  const loud = mornings.filter(onAlarmKit);
+  // An alarm that fires over a ringing one can mute both, so nothing of ours may be ringing at a set time.
+  loud.forEach((morning, index) => {
+    const crowded = (loud[index + 1]?.next.at ?? Infinity) < morning.next.at + MORNING_LENGTH;
+    const backup = crowded ? null : secondHalf(morning, localNow);
+    if (backup) alarms.push(backup);
+  });
+
+  const ring = currentRing(state) ?? testRing(state);
+  const { refire } = state;
+  let tickInMs = nextTickIn(state);
+  if (ring && refire) {
+    const alarmKit = usesAlarmKit(ring.throughSilent, access);
+    if (alarmKit) alarms.push(...refireAlarms(state, ring, refire, loud[0]?.next.at ?? null));
+    notifications.push(...refireNotifications(state, ring, refire, alarmKit));
+    if (alarmKit && tickInMs !== null)
+      tickInMs = Math.min(tickInMs, refire.at + RESTART_AFTER - state.steady);
+  }
+  const room = NOTIFICATION_LIMIT - notifications.length;
+  notifications.push(
+    ...chains(mornings, ring ? instantOf(state, ring.endsAt) : now, room, localNow, offsetAt),
+  );
+
+  return {
+    alarms,
+    notifications: access.notifications ? notifications.slice(0, NOTIFICATION_LIMIT) : [],
+    hush: !refire || refire.at > state.steady,
+    readSleep: wantsSleep(state),
+    tickInMs,
+  };
+}
+
+/** Smart Wake rang it early, and it will still be pending at its set time. */
+function addsNothing(state: RingState, { alarm, next }: Upcoming): boolean {
+  const early = findPending(state, morningId(alarm.id, next));
+  return early !== undefined && instantOf(state, deadlineOf(early)) > next.at;
+}
+
+function earliest(alerts: Alert[], limit: number, now: Instant, localNow: Local): Alert[] {
+  if (alerts.length <= limit) return alerts;
+  const wait = (trigger: Trigger) => {
+    if (trigger.kind === 'instant') return trigger.at - now;
+    return (
+      (trigger.kind === 'once' ? trigger.local : nextWeekly(trigger.timeOfDay, trigger.days, localNow)) -
+      localNow
+    );
+  };
+  return alerts.sort((a, b) => wait(a.trigger) - wait(b.trigger)).slice(0, limit);
+}
+
+const alertAt = (role: Alert['role'], { alarm }: Ring, at: Instant): Alert => ({
+  role,
+  alarm,
+  trigger: { kind: 'instant', at },
+});
+
+/** The first stays listed once it is due, so that the shell doesn't cancel an alarm that is only late. */
+function refireAlarms(state: RingState, ring: Ring, refire: Refire, nextSetTime: Instant | null): Alert[] {
+  const start = instantOf(state, refire.at);
+  const end = instantOf(state, ring.endsAt);
+  if (start >= end) return [];
+  const clearUntil = nextSetTime ?? Infinity;
+  // On the deadline's 30-second grid, so that it needn't move each time the watchdog does.
+  const takeover = end - Math.floor((end - start - ALARM_KIT_RING) / REFIRE_DELAY) * REFIRE_DELAY;
+  const alerts: Alert[] = [];
+  if (start < clearUntil) alerts.push(alertAt('refire', ring, start));
+  if (takeover < end && takeover + ALARM_KIT_RING <= clearUntil)
+    alerts.push(alertAt('refire', ring, takeover));
+  if (end + ALARM_KIT_RING <= clearUntil) alerts.push(alertAt('close', ring, end));
+  return alerts;
+}
+
+/** One every 30 s, the last ending with the deadline. They also back AlarmKit up, which may not report a swipe. */
+function refireNotifications(state: RingState, ring: Ring, refire: Refire, alarmKit: boolean): Alert[] {
+  const { now } = state.seen;
+  const start = instantOf(state, refire.at);
+  const end = instantOf(state, ring.endsAt);
+  const alerts: Alert[] = [];
+  if (!alarmKit && start < end) {
+    if (start > now) alerts.push(alertAt('refire', ring, start));
+    if (start > end - REFIRE_DELAY) alerts.push(alertAt('close', ring, end));
+  }
+  const after = refire.cause === 'watchdog' ? start : now;
+  for (let slot = Math.ceil((end - after) / REFIRE_DELAY) - 1; slot > 0; slot--) {
+    const at = end - slot * REFIRE_DELAY;
+    if (alarmKit || at !== start) alerts.push(alertAt('refire', ring, at));
+  }
+  return alerts;
+}
+
+/** The same for mornings to come, nearest first, for as long as there is room. */
+function chains(
+  mornings: Upcoming[],
+  from: Instant,
+  room: number,
+  localNow: Local,
+  offsetAt: OffsetAt,
+): Alert[] {
+  const alerts: Alert[] = [];
+  const queue = [...mornings];
+  let coveredUntil = from;
+  for (let morning = queue.shift(); morning && alerts.length < room; morning = queue.shift()) {
+    const { alarm, next, local, repeating: days } = morning;
+    const daily =
+      local !== null && days.length === WEEKDAYS.length && local + MORNING_LENGTH - localNow <= DAY;
+    for (let delay = REFIRE_DELAY; delay < MORNING_LENGTH && alerts.length < room; delay += REFIRE_DELAY) {
+      if (next.at + delay < coveredUntil) continue;
+      const trigger: Trigger =
+        local === null
+          ? { kind: 'instant', at: next.at + delay }
+          : daily
+            ? { kind: 'weekly', timeOfDay: (local + delay) % DAY, days }
+            : { kind: 'once', local: local + delay };
+      alerts.push({ role: 'refire', alarm, trigger });
+    }
+    coveredUntil = Math.max(coveredUntil, next.at + MORNING_LENGTH);
+
+    const following = daily || alerts.length >= room ? null : nextOccurrence(alarm, next.at, offsetAt);
+    if (!following) continue;
+    queue.push({ ...morning, next: following, local: steadyLocal(following, offsetAt) });
+    queue.sort((a, b) => a.next.at - b.next.at);
+  }
+  return alerts;
+}

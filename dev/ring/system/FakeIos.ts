@@ -1,0 +1,274 @@
+import { soundFor } from '@/domain/alarms/sounds';
+import { REFIRE_DELAY } from '@/domain/mornings/timing';
+import { MINUTE } from '@/domain/time/units';
+import type { Instant } from '@/domain/time/wallClock';
+import type { Obstacle, Readiness } from '@/services/scheduler/AlarmScheduler';
+
+import type { Access, Alert } from '../core/ios/alert';
+import { type AppRing, appRing, AUDIBLE_VOLUME, NOTIFICATION_LIMIT, planIos } from '../core/ios/plan';
+import { type IosState, nextRefire } from '../core/ios/refire';
+import type { RingEvent } from '../core/state';
+import { step } from '../core/step';
+
+import { FakeSystem, TICK } from './FakeSystem';
+import { TriggerClock } from './TriggerClock';
+import type { RingAlert, Sounding } from './world';
+
+// Apple documents neither of the first two. docs/ring.md lists what this fake assumes.
+const ALARM_RINGS_FOR = 15 * MINUTE;
+const LATEST_DELIVERY = 30 * MINUTE;
+const SOUND_LENGTH = 29_500;
+
+interface Delivered {
+  alert: Alert;
+  /** In monotonic time. Null once a notification's sound is over. */
+  until: number | null;
+  mute: boolean;
+}
+
+export interface IosHeld {
+  alarms: Alert[];
+  notifications: Alert[];
+  /** Everything up to here has fired, as of this offset. */
+  firedTo: Instant;
+  offset: number;
+  alerting: Delivered | null;
+  banner: Delivered | null;
+  player: AppRing | null;
+  /** The app's code has been running since its last step. */
+  attending: boolean;
+}
+
+export const NOTHING_ON_IOS: IosHeld = {
+  alarms: [],
+  notifications: [],
+  firedTo: 0,
+  offset: 0,
+  alerting: null,
+  banner: null,
+  player: null,
+  attending: false,
+};
+
+/** iOS fires what it was given and starts none of the app's code to do so. Only an intent or the user does. */
+export class FakeIos extends FakeSystem<IosHeld> {
+  private triggers = new TriggerClock(this.world.offsetAt);
+  private nextFiring: Instant | undefined;
+
+  get sounding(): Sounding | null {
+    const { alerting, banner, player } = this.held;
+    const { alarmVolume, mediaVolume, silent } = this.handset.settings;
+    const system = [alerting, silent ? null : banner].find(
+      (each) => each && each.until !== null && !each.mute,
+    );
+    if (system && alarmVolume > 0) {
+      return {
+        sound: soundFor(system.alert.alarm.sound).id,
+        level: 'full',
+        volume: alarmVolume,
+        source: 'system',
+      };
+    }
+    if (!player || player.level === 'silent' || mediaVolume === 0 || (silent && !player.throughSilent))
+      return null;
+    return { sound: soundFor(player.sound).id, level: player.level, volume: mediaVolume, source: 'app' };
+  }
+
+  get alert(): RingAlert | null {
+    const { alerting, banner } = this.held;
+    const shown = (alerting ?? banner)?.alert;
+    if (!shown) return null;
+    const words = shown.role === 'close' ? { title: 'Time’s up', body: shown.alarm.title } : shown.alarm;
+    return { style: alerting ? 'alarm' : 'notification', title: words.title, body: words.body };
+  }
+
+  get nextRingAt() {
+    const { alarmKit, notifications } = this.access;
+    const allowed = [
+      ...(alarmKit ? this.held.alarms : []),
+      ...(notifications ? this.held.notifications : []),
+    ];
+    const at = this.firstFiring(
+      allowed.filter(({ role }) => role === 'ring'),
+      this.world.now(),
+    );
+    return at < Infinity ? at : null;
+  }
+
+  get readiness(): Readiness {
+    const { alarmKit, notifications } = this.access;
+    const { olderIos, doNotDisturb } = this.handset.settings;
+    const obstacles: Obstacle[] = [];
+    if (!alarmKit && !olderIos) obstacles.push('alarmPermission');
+    if (!notifications) obstacles.push('notifications');
+    else if (doNotDisturb && !alarmKit) obstacles.push('doNotDisturb');
+    return { canRing: alarmKit || notifications, passesSilent: alarmKit, obstacles };
+  }
+
+  protected get dueAt() {
+    const { alarms, notifications, firedTo, alerting, banner } = this.held;
+    this.nextFiring ??= Math.min(this.firstFiring(alarms, firedTo), this.firstFiring(notifications, firedTo));
+    const soundEnds =
+      Math.min(alerting?.until ?? Infinity, banner?.until ?? Infinity) - this.world.monotonic();
+    return Math.min(this.nextFiring, this.world.now() + soundEnds);
+  }
+
+  private get access(): Access {
+    return {
+      alarmKit: !this.handset.settings.olderIos && this.world.granted('alarms'),
+      notifications: this.world.granted('notifications'),
+    };
+  }
+
+  /** In the background only playing audio keeps the process awake. */
+  private get running() {
+    return this.handset.app === 'foreground' || this.held.player !== null;
+  }
+
+  dispatch(event: RingEvent) {
+    const { handset, held, access, world } = this;
+    if (this.dueAt <= world.now()) this.fire();
+    if (handset.file === 'unreadable' && handset.app !== 'foreground') return;
+
+    const moment = this.moment(access.alarmKit || access.notifications, !held.attending);
+    const state: IosState = step(this.load(moment), event, moment);
+    held.player = this.playable(appRing(state));
+    const audible = held.player !== null && handset.settings.mediaVolume >= AUDIBLE_VOLUME;
+    state.refire = nextRefire(state, event, { ...access, audible });
+    handset.file = state;
+
+    const plan = planIos(state, access, world.offsetAt);
+    if (plan.notifications.length > NOTIFICATION_LIMIT) throw new Error('iOS holds 64 notifications at most');
+    if (plan.hush) held.alerting = held.banner = null;
+    this.hold(plan.alarms, plan.notifications);
+    held.attending = this.running;
+    this.setTimer(this.running ? plan.tickInMs : null);
+    if (plan.readSleep && this.running) this.readSleep();
+  }
+
+  appChanged() {
+    const { app } = this.handset;
+    if (app === 'foreground') this.dispatch(TICK);
+    else if (app === 'background') this.dispatch({ kind: 'left' });
+    // A force-quit may give no warning.
+    else this.endProcess();
+  }
+
+  timeChanged() {
+    const { held, world } = this;
+    const now = world.now();
+    this.triggers = new TriggerClock(world.offsetAt);
+    const gained = Math.max(0, world.offsetAt(held.firedTo) - held.offset) * MINUTE;
+    const zoneChanged = world.offsetAt(held.firedTo) !== held.offset;
+    held.firedTo = zoneChanged ? now : Math.min(held.firedTo, now);
+    this.fire(gained);
+    this.conditionsChanged();
+  }
+
+  conditionsChanged() {
+    if (!this.access.alarmKit) this.held.alerting = null;
+    if (!this.access.notifications) this.held.banner = null;
+    if (this.running) this.dispatch(TICK);
+  }
+
+  swipeAway(reported: boolean) {
+    const { held, handset } = this;
+    const swiped = (held.alerting ?? held.banner)?.alert;
+    held.alerting = held.banner = null;
+    if (!swiped || swiped.role === 'close' || !reported) return;
+    handset.lastDelivery = 'dismissal';
+    this.dispatch({ kind: 'dismissed' });
+    if (handset.file === 'unreadable') {
+      const trigger = { kind: 'instant', at: this.world.now() + REFIRE_DELAY } as const;
+      this.hold([...held.alarms, { ...swiped, role: 'refire', trigger }], held.notifications);
+    }
+  }
+
+  pressStartMission() {
+    this.swipeAway(true);
+  }
+
+  redeliver() {
+    if (this.handset.lastDelivery === 'dismissal') this.dispatch({ kind: 'dismissed' });
+    else if (this.running) this.dispatch(TICK);
+  }
+
+  powerOff() {
+    this.endProcess();
+    this.held.alerting = this.held.banner = null;
+  }
+
+  powerOn() {
+    this.timeChanged();
+  }
+
+  forget() {
+    this.powerOff();
+    this.hold([], []);
+  }
+
+  protected deliverDue() {
+    this.fire();
+    if (this.running) this.dispatch(TICK);
+  }
+
+  /** `gained` is wall-clock time that a change of zone has just skipped. */
+  private fire(gained = 0) {
+    const { held, access, world, handset } = this;
+    const now = world.now();
+    const monotonic = world.monotonic();
+    if ((held.alerting?.until ?? Infinity) <= monotonic) held.alerting = null;
+    if (held.banner && (held.banner.until ?? Infinity) <= monotonic) held.banner.until = null;
+
+    const fixed = this.triggers.after(Math.max(held.firedTo, now - LATEST_DELIVERY));
+    const local = this.triggers.after(Math.max(held.firedTo - gained, now - LATEST_DELIVERY));
+    const isDue = ({ trigger }: Alert) => (trigger.kind === 'instant' ? fixed : local)(trigger) <= now;
+    for (const alert of access.alarmKit ? held.alarms.filter(isDue) : []) {
+      // The worst that has been reported: an alarm that fires over another mutes both.
+      const mute = alert.role === 'close' || held.alerting !== null;
+      held.alerting = { alert, until: monotonic + ALARM_RINGS_FOR, mute };
+      handset.lastDelivery = 'ring';
+    }
+    for (const alert of access.notifications ? held.notifications.filter(isDue) : []) {
+      if (handset.settings.doNotDisturb) break;
+      held.banner = { alert, until: monotonic + SOUND_LENGTH, mute: alert.role === 'close' };
+      handset.lastDelivery = 'ring';
+    }
+    this.hold(held.alarms, held.notifications);
+  }
+
+  /** What has fired once, or is given too late, is gone. */
+  private hold(alarms: Alert[], notifications: Alert[]) {
+    const { held, world } = this;
+    held.firedTo = world.now();
+    held.offset = world.offsetAt(held.firedTo);
+    const firing = this.triggers.after(held.firedTo);
+    let first = Infinity;
+    const isAhead = ({ trigger }: Alert) => {
+      const at = firing(trigger);
+      first = Math.min(first, at);
+      return at < Infinity;
+    };
+    held.alarms = alarms.filter(isAhead);
+    held.notifications = notifications.filter(isAhead);
+    this.nextFiring = first;
+  }
+
+  private firstFiring(alerts: Alert[], after: Instant): Instant {
+    const firing = this.triggers.after(after);
+    return Math.min(...alerts.map(({ trigger }) => firing(trigger)));
+  }
+
+  /** Audio can go on in the background but not start there, and not at all if it obeys Silent. A call stops it. */
+  private playable(ring: AppRing | null): AppRing | null {
+    const { app, settings } = this.handset;
+    const allowed = app === 'foreground' || (this.held.player !== null && ring?.throughSilent);
+    return allowed && !settings.inCall ? ring : null;
+  }
+
+  private endProcess() {
+    this.held.player = null;
+    this.held.attending = false;
+    this.setTimer(null);
+  }
+}
