@@ -1,20 +1,21 @@
+import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
+import type { WidgetState } from '@/domain/widgets/format';
+import type { Widgets } from '@/services/widgets/Widgets';
+
 import {
   ACTIVE_LIMIT,
   VISIBLE_LIMIT,
   wantedActivities,
   wantedNotifications,
-} from '@/domain/widgets/activities';
+} from './widgets/core/activities';
 import {
   type ActivityStep,
   planActivities,
   rememberStep,
   type ShownActivity,
-} from '@/domain/widgets/activityPlan';
-import { entryAt, type WidgetEntry } from '@/domain/widgets/entry';
-import type { WidgetState } from '@/domain/widgets/format';
-import { readTimeline } from '@/domain/widgets/timeline';
-import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
-import type { Widgets } from '@/services/widgets/Widgets';
+} from './widgets/core/activityPlan';
+import { entryAt, type WidgetEntry } from './widgets/core/entry';
+import { readTimeline } from './widgets/core/timeline';
 
 export interface WidgetHost {
   now: () => Instant;

@@ -21,14 +21,16 @@ export const describeStreak = (streak: number): string => (streak > 0 ? `${strea
 export function nextCard(alarm: Alarm, locale: Locale): Card {
   const { digits, period } = clockFace(alarm.time, locale);
   const { icon, name } = MISSIONS[alarm.missionType];
+  // Half an emoji is valid in JavaScript's JSON, but Swift's decoder would refuse the whole file.
+  const label = alarm.label.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
   return {
     state: 'next',
     icon,
     title: digits,
     ...(period && { period }),
     detail: describeMission(alarm),
-    line: `${formatTime(alarm.time, locale)} · ${alarm.label || name}`,
-    ...(alarm.label && { label: alarm.label }),
+    line: `${formatTime(alarm.time, locale)} · ${label || name}`,
+    ...(label && { label }),
   };
 }
 

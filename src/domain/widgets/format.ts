@@ -73,7 +73,15 @@ export interface Ring {
 export interface WidgetFile {
   version: typeof WIDGET_FILE_VERSION;
   liveActivities: boolean;
-  words: { next: string; later: string; until: string; left: string; week: string; weekdays: string[] };
+  words: {
+    next: string;
+    later: string;
+    until: string;
+    left: string;
+    soon: string;
+    week: string;
+    weekdays: string[];
+  };
   /** The first is shown when no ring is left. */
   cards: Card[];
   rings: Ring[];

@@ -4,7 +4,7 @@ import { morningId } from '../mornings/morningId';
 import type { Situation } from '../Situation';
 import { daysBetween, type LocalDate, shiftDate, weekdaysFrom } from '../time/calendar';
 import { dateAt, type Instant, toInstant } from '../time/wallClock';
-import { formatDate, formatTime, formatWeekday } from '../time/words';
+import { formatCountdown, formatDate, formatTime, formatWeekday } from '../time/words';
 import { nextCard, NONE_CARD, silentCard } from './cards';
 import { daySpans } from './daySpans';
 import { type Card, type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
@@ -101,6 +101,7 @@ export function widgetFile(situation: Situation): WidgetFile {
       later: 'Then',
       until: 'in',
       left: 'left',
+      soon: formatCountdown(0),
       week: 'This week',
       weekdays: weekdaysFrom(1).map((day) => formatWeekday(day, 'weekdayNarrow', locale)),
     },

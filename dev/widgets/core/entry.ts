@@ -1,7 +1,8 @@
-import type { Instant } from '../time/wallClock';
-import { STALE_CARD } from './cards';
-import type { Card } from './format';
-import { linkFor } from './links';
+import type { Instant } from '@/domain/time/wallClock';
+import { STALE_CARD } from '@/domain/widgets/cards';
+import type { Card } from '@/domain/widgets/format';
+import { linkFor } from '@/domain/widgets/links';
+
 import { inForce, type Timeline } from './timeline';
 
 /** All that a widget draws at one time. The Swift and Kotlin cores pick the same one. */
@@ -14,8 +15,8 @@ export interface WidgetEntry {
   /** "Tomorrow", and "Fri 6:30 AM", when the card is the next alarm. */
   day?: string;
   when?: string;
-  /** The system ticks the figure between the two words. */
-  countdown?: { before: string; to: Instant; after: string };
+  /** The system ticks the figure between the two words. On Android, `soon` stands for its last minute. */
+  countdown?: { before: string; to: Instant; after: string; soon: string };
   /** The ring that follows whatever the card shows. */
   footer?: string;
   nextRingAt?: Instant;
@@ -58,7 +59,10 @@ export function entryAt(timeline: Timeline | null, now: Instant): WidgetEntry {
     endsAt: Math.min(timeline.staleAt, next?.at ?? Infinity, ...edges.filter((edge) => edge > now)),
   };
   if (morning && card.state === 'ringing') {
-    return { ...entry, countdown: { before: '', to: morning.end, after: ` ${words.left}` } };
+    return {
+      ...entry,
+      countdown: { before: '', to: morning.end, after: ` ${words.left}`, soon: words.soon },
+    };
   }
   if (!next || card.state !== 'next') return entry;
 
@@ -68,6 +72,6 @@ export function entryAt(timeline: Timeline | null, now: Instant): WidgetEntry {
     spoken: sentences([`${words.next} ${name ?? next.when}`, card.line, card.detail, day.spoken]),
     day: name,
     when: next.when,
-    countdown: { before: `${words.until} `, to: next.at, after: '' },
+    countdown: { before: `${words.until} `, to: next.at, after: '', soon: words.soon },
   };
 }

@@ -1,6 +1,6 @@
-import type { Instant, OffsetAt } from '../time/wallClock';
-import { type Card, type Span, WIDGET_FILE_VERSION, type WidgetFile } from './format';
-import { resolveMoment } from './moment';
+import type { Instant, OffsetAt } from '@/domain/time/wallClock';
+import { type Card, type Span, WIDGET_FILE_VERSION, type WidgetFile } from '@/domain/widgets/format';
+import { resolveMoment } from '@/domain/widgets/moment';
 
 export interface Stretch {
   start: Instant;

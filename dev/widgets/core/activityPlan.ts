@@ -1,7 +1,8 @@
 import equal from 'fast-deep-equal';
 
-import type { Instant } from '../time/wallClock';
-import { ACTIVE_LIMIT, type ActivityContent } from './activities';
+import type { Instant } from '@/domain/time/wallClock';
+
+import { ACTIVE_LIMIT, type LiveContent } from './activities';
 
 const KEYS_REMEMBERED = 8;
 
@@ -10,17 +11,17 @@ export interface ShownActivity {
   id: string;
   startedAt: Instant;
   ended: boolean;
-  content: ActivityContent;
+  content: LiveContent;
 }
 
 export type ActivityStep =
-  | { action: 'start'; content: ActivityContent }
-  | { action: 'update' | 'finish'; id: string; content: ActivityContent }
+  | { action: 'start'; content: LiveContent }
+  | { action: 'update' | 'finish'; id: string; content: LiveContent }
   | { action: 'remove'; id: string };
 
 export interface ActivityScene {
   now: Instant;
-  wanted: ActivityContent[];
+  wanted: LiveContent[];
   shown: ShownActivity[];
   /** Keys that were started and never taken down by the app. One that isn't shown was dismissed by the user. */
   started: string[];
@@ -29,7 +30,7 @@ export interface ActivityScene {
 }
 
 /** A fresh eight hours are worth taking once they reach the morning's deadline. */
-function needsRenewal({ ended, startedAt }: ShownActivity, content: ActivityContent, now: Instant): boolean {
+function needsRenewal({ ended, startedAt }: ShownActivity, content: LiveContent, now: Instant): boolean {
   const neededUntil = content.after.countdownTo ?? content.until;
   return ended || (startedAt + ACTIVE_LIMIT < neededUntil && now + ACTIVE_LIMIT >= neededUntil);
 }

@@ -1,7 +1,8 @@
-import { HOUR, MINUTE } from '../time/units';
-import type { Instant } from '../time/wallClock';
+import { HOUR, MINUTE } from '@/domain/time/units';
+import type { Instant } from '@/domain/time/wallClock';
+import type { Card } from '@/domain/widgets/format';
+
 import { entryAt } from './entry';
-import type { Card } from './format';
 import { inForce, type Timeline } from './timeline';
 
 /** iOS ends a live activity after eight hours, and keeps it on the lock screen for four more. */
@@ -14,7 +15,7 @@ export interface Face {
   countdownTo?: Instant;
 }
 
-export interface ActivityContent {
+export interface LiveContent {
   /** `result` is Morning's last content. */
   kind: 'tonight' | 'morning' | 'result';
   /** Its kind and set time. No two enabled alarms share a minute, so it names the alarm too. */
@@ -26,7 +27,7 @@ export interface ActivityContent {
 }
 
 /** The live activities that the file calls for at an instant. */
-export function wantedActivities(timeline: Timeline | null, now: Instant): ActivityContent[] {
+export function wantedActivities(timeline: Timeline | null, now: Instant): LiveContent[] {
   const { state } = entryAt(timeline, now).card;
   if (!timeline?.liveActivities || state === 'stale') return [];
 
@@ -42,7 +43,7 @@ export function wantedActivities(timeline: Timeline | null, now: Instant): Activ
   const morning = inForce(timeline.mornings, now);
   if (morning && state === 'ringing') return [counting('morning', morning, morning.end)];
 
-  const wanted: ActivityContent[] = [];
+  const wanted: LiveContent[] = [];
   if (morning && now < morning.start + RESULT_LENGTH) {
     const face = { card: morning.card };
     wanted.push({ kind: 'result', key: 'result', face, until: morning.start + RESULT_LENGTH, after: face });

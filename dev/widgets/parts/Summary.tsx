@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { widgetColors } from '@/constants/widgetArt';
+import type { WidgetState } from '@/domain/widgets/format';
+
+import { countdownText } from '../systemTime';
+import type { WidgetProps } from '../useWidgets';
+import { Glyph } from './Glyph';
+import { layout } from './layout';
+import { Line } from './Line';
+import { Streak } from './Streak';
+import { Title } from './Title';
+
+const TINTS: Partial<Record<WidgetState, string>> = {
+  ringing: widgetColors.onMorning,
+  won: widgetColors.gold,
+  silent: widgetColors.warning,
+};
+
+function NextAlarm(props: WidgetProps) {
+  const { entry } = props;
+  const { card } = entry;
+  return (
+    <View style={layout.fill}>
+      <View style={layout.spread}>
+        <Line size={11} color={widgetColors.softText} capitals>
+          {entry.day}
+        </Line>
+        <Streak entry={entry} />
+      </View>
+      <View style={styles.time}>
+        <Title card={card} size={card.title.length > 4 ? 34 : 40} />
+      </View>
+      <Line>{countdownText(props)}</Line>
+      <Line color={widgetColors.softText}>{card.label}</Line>
+      <View style={[layout.row, styles.foot]}>
+        <Glyph icon={card.icon} size={16} color={widgetColors.morning} />
+        <Line weight="semibold">{card.detail}</Line>
+      </View>
+    </View>
+  );
+}
+
+interface SummaryProps extends WidgetProps {
+  wide: boolean;
+}
+
+/** All of a small widget, and the left half of a medium one. */
+export function Summary(props: SummaryProps) {
+  const { entry, wide } = props;
+  const { card } = entry;
+  if (card.state === 'next') return <NextAlarm {...props} />;
+
+  const tint = TINTS[card.state] ?? widgetColors.softText;
+  return (
+    <View style={layout.fill}>
+      <View style={[layout.spread, styles.head]}>
+        <Glyph icon={card.icon} size={28} color={tint} />
+        <Streak entry={entry} />
+      </View>
+      <Title card={card} size={card.action ? 22 : Math.min(20, 250 / card.title.length)} />
+      {card.action ? (
+        <>
+          <View style={layout.spread}>
+            <Line weight="semibold" color={tint}>
+              {countdownText(props)}
+            </Line>
+            {wide && <Line color={tint}>{card.detail}</Line>}
+          </View>
+          <View style={[layout.centred, styles.foot, styles.action]}>
+            <Line size={14} weight="semibold">
+              {card.action}
+            </Line>
+          </View>
+        </>
+      ) : (
+        <>
+          <Line weight={card.state === 'won' ? 'semibold' : 'regular'} color={tint} lines={2}>
+            {card.detail}
+          </Line>
+          <View style={styles.foot}>{!wide && <Line>{entry.footer}</Line>}</View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { marginBottom: 4 },
+  time: { marginTop: 6 },
+  foot: { marginTop: 'auto' },
+  action: { height: 38, borderRadius: 12, backgroundColor: widgetColors.onMorning },
+});
