@@ -1,5 +1,3 @@
-import { DEFAULT_SOUND } from '@/domain/alarms/sounds';
-import { WEEKDAYS } from '@/domain/time/calendar';
 import { toWallClock } from '@/domain/time/wallClock';
 import type {
   AlarmScheduler,
@@ -11,6 +9,7 @@ import type {
 
 import { reportOf, testStatus } from './ring/core/ring';
 import type { RingEvent, RingState } from './ring/core/state';
+import { sampleAlarm } from './ring/sampleAlarm';
 import { type AndroidHeld, FakeAndroid, NOTHING_ON_ANDROID } from './ring/system/FakeAndroid';
 import { FakeIos, type IosHeld, NOTHING_ON_IOS } from './ring/system/FakeIos';
 import { type Handset, newHandset, TICK } from './ring/system/FakeSystem';
@@ -31,20 +30,6 @@ interface Failure {
 }
 
 const CALLS_KEPT = 1000;
-
-const ghost = (id: string): SystemAlarm => ({
-  id,
-  time: '07:00',
-  repeatDays: [...WEEKDAYS],
-  date: null,
-  skipDate: null,
-  sound: DEFAULT_SOUND.id,
-  ringThroughSilent: true,
-  smartWakeMinutes: null,
-  title: 'Alarm',
-  body: '',
-  backup: '',
-});
 
 /** The ring's real core, on a fake iOS or Android. Besides the app's calls it takes the user's and the world's. */
 export class FakeAlarmScheduler implements AlarmScheduler {
@@ -216,7 +201,7 @@ export class FakeAlarmScheduler implements AlarmScheduler {
 
   /** Arms a daily 07:00 alarm that the app never stored. */
   plantGhost(id = 'ghost') {
-    this.whileOn(() => this.system.dispatch({ kind: 'schedule', alarm: ghost(id) }));
+    this.whileOn(() => this.system.dispatch({ kind: 'schedule', alarm: sampleAlarm({ id }) }));
   }
 
   fireGhost(id = 'ghost') {
@@ -282,7 +267,8 @@ export class FakeAlarmScheduler implements AlarmScheduler {
   }
 }
 
-const newsIn = (state: RingState | null) => (state ? `${state.sequence} ${testStatus(state)}` : '0 none');
+const newsIn = (state: RingState | null) =>
+  state ? `${state.sequence} ${testStatus(state)} ${state.recovering}` : '0 none false';
 
 function listen(listeners: Set<() => void>, listener: () => void) {
   listeners.add(listener);

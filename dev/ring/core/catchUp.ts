@@ -87,6 +87,7 @@ function meetSetTime(
   } else if (permitted && now - at < (jumped ? JUMP_LIMIT : MORNING_LENGTH)) {
     ring(draft, alarm, occurrence, draft.steady);
   } else {
+    loseOverdue(draft, draft.steady - (now - at));
     const refused = !permitted || !last.permitted;
     const cause = refused ? 'permission' : jumped ? 'clockChange' : rebooted ? 'phoneOff' : 'stopped';
     record(draft, { kind: 'couldNotRing', cause, ...setTimeOf(alarm, occurrence) });

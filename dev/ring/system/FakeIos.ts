@@ -17,7 +17,7 @@ import type { RingAlert, Sounding } from './world';
 // Apple documents neither of the first two. docs/ring.md lists what this fake assumes.
 const ALARM_RINGS_FOR = 15 * MINUTE;
 const LATEST_DELIVERY = 30 * MINUTE;
-const SOUND_LENGTH = 29_500;
+const SOUND_LENGTH = 29_600;
 
 interface Delivered {
   alert: Alert;

@@ -11,7 +11,7 @@ const ARMING_LEAD = 2 * SECOND;
 /** A watchdog further off than this is left where it is, which spares the system a call for each rep. */
 const WATCHDOG_SLACK = 20 * SECOND;
 /** AlarmKit can report an alarm as alerting after a volume button muted it, so running code starts it afresh. */
-export const RESTART_AFTER = REFIRE_DELAY - ARMING_LEAD;
+export const RESTART_AFTER = 25 * SECOND;
 
 /** When the system's own ring starts next, or last started. */
 export interface Refire {

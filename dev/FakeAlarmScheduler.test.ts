@@ -1,0 +1,315 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time/units';
+
+import { FakeAlarmScheduler } from './FakeAlarmScheduler';
+import { sampleAlarm } from './ring/sampleAlarm';
+import { offsetsOf } from './system/zones';
+
+const at = (time, day = 11) => Date.parse(`2027-01-${day}T${time}-05:00`);
+const WEEKDAYS_ONLY = { repeatDays: [1, 2, 3, 4, 5] };
+
+/** Sunday night in New York, with the app open and the alarms armed. */
+async function bedtime(platform, alarms = [{}], settings = {}) {
+  const world = { now: at('22:00', 10), monotonic: 0, zone: 'America/New_York', granted: true, sleep: [] };
+  const source = {
+    now: () => world.now,
+    monotonic: () => world.monotonic,
+    offsetAt: (instant) => offsetsOf(world.zone)(instant),
+    granted: () => world.granted,
+    readSleep: () => world.sleep,
+  };
+  const ring = new FakeAlarmScheduler(platform, source);
+  ring.change(settings);
+  ring.setApp('foreground');
+  for (const alarm of alarms) await ring.schedule(sampleAlarm(alarm));
+
+  /** Lets time pass, and says how much of it was heard and what the longest silence was. */
+  function until(instant) {
+    let [heard, silence, longestSilence] = [0, 0, 0];
+    while (world.now < instant) {
+      const ms = Math.min(instant - world.now, ring.msUntilDue() ?? Infinity);
+      heard += ring.sounding ? ms : 0;
+      silence = ring.sounding ? 0 : silence + ms;
+      longestSilence = Math.max(longestSilence, silence);
+      world.now += ms;
+      world.monotonic += ms;
+      ring.runDue();
+    }
+    return { heard, longestSilence };
+  }
+  function change(facts) {
+    Object.assign(world, facts);
+    if ('granted' in facts) ring.permissionsChanged();
+    else ring.timeChanged();
+  }
+  function open() {
+    ring.setApp('foreground');
+    return ring.report();
+  }
+  async function win() {
+    for (const { morningId } of (await open()).pending) await ring.recordResult(morningId, 'won');
+  }
+  return { ring, world, source, until, wait: (ms) => until(world.now + ms), change, open, win };
+}
+
+const PHONES = [
+  ['iOS', 'ios', {}],
+  ['older iOS', 'ios', { olderIos: true }],
+  ['Android', 'android', {}],
+];
+
+describe.each(PHONES)('on %s', (_, platform, settings) => {
+  const phone = (alarms) => bedtime(platform, alarms, settings);
+
+  describe.each(['foreground', 'background', 'closed', 'killed'])('with the app %s', (status) => {
+    test.each([{}, WEEKDAYS_ONLY, { date: '2027-01-11' }])(
+      '%j sounds for 30 minutes, no more',
+      async (alarm) => {
+        const { ring, until } = await phone([alarm]);
+        ring.setApp(status);
+        expect(ring.nextRingAt).toBe(at('07:00'));
+        expect(until(at('07:00')).heard).toBe(0);
+        expect(until(at('07:30')).longestSilence).toBeLessThan(SECOND);
+        expect(until(at('07:00', 12)).heard).toBe(0);
+      },
+    );
+
+    test.each([true, false])(
+      'no swipe (reported: %s) buys over 30 s or outlasts the deadline',
+      async (reported) => {
+        for (const every of [7 * SECOND, 47 * SECOND, 4 * MINUTE, 16 * MINUTE, 1785 * SECOND]) {
+          const { ring, world, until, wait } = await phone([WEEKDAYS_ONLY]);
+          ring.setApp(status);
+          for (let swipe = at('07:00') + every; swipe < at('07:30'); swipe = world.now + every) {
+            expect(until(Math.max(world.now, at('07:00'))).heard).toBe(0);
+            expect(until(swipe).longestSilence).toBeLessThan(30 * SECOND);
+            ring.swipeAway(reported);
+            if (swipe >= at('07:29:30')) break;
+            wait(30 * SECOND);
+            expect(ring.sounding).not.toBeNull();
+          }
+          until(at('07:30'));
+          expect(until(at('07:00', 12)).heard).toBe(0);
+          expect(ring.sounding).not.toBeNull();
+        }
+      },
+    );
+
+    test('the ring comes back in mid-meditation, and after a reboot', async () => {
+      const { ring, until, wait, open } = await phone();
+      until(at('07:01:03'));
+      await ring.hold('silent');
+      expect(ring.sounding).toBeNull();
+      ring.setApp(status);
+      wait(30 * SECOND);
+      expect(ring.sounding).toMatchObject({ level: 'full' });
+      ring.reboot();
+      expect(until(at('07:10')).longestSilence).toBeLessThanOrEqual(30 * SECOND);
+      expect((await open()).pending).toEqual([{ morningId: 'a@2027-01-11T07:00', remainingMs: 20 * MINUTE }]);
+    });
+
+    test('after a win it is silent until tomorrow, even with the clock set back', async () => {
+      const { ring, until, win, change } = await phone();
+      until(at('07:03'));
+      await win();
+      change({ now: at('06:00') });
+      ring.setApp(status);
+      expect(until(at('07:00', 12)).heard).toBe(0);
+      expect(until(at('07:25', 12)).longestSilence).toBeLessThan(SECOND);
+    });
+
+    test('a clock that jumps over the set time rings at once', async () => {
+      const { ring, until, change, open } = await phone();
+      ring.setApp(status);
+      until(at('06:02'));
+      change({ now: at('07:02') });
+      expect(ring.sounding).not.toBeNull();
+      expect((await open()).journal).toMatchObject([{ kind: 'rang', rangAt: at('07:02') }]);
+    });
+
+    test.each([{}, { date: '2027-01-11' }])('%j follows the zone', async (alarm) => {
+      const { ring, until, change } = await phone([alarm]);
+      ring.setApp(status);
+      change({ zone: 'America/Los_Angeles' });
+      expect(until(at('10:00')).heard).toBe(0);
+      expect(until(at('10:30')).longestSilence).toBeLessThan(SECOND);
+    });
+
+    test('without permission nothing rings, and the journal says so', async () => {
+      const { ring, until, change, open } = await phone();
+      ring.setApp(status);
+      change({ granted: false });
+      expect(until(at('09:00')).heard).toBe(0);
+      expect(await open()).toMatchObject({
+        journal: [{ kind: 'couldNotRing', cause: 'permission' }],
+        readiness: { canRing: false },
+      });
+    });
+
+    test('a delivered alarm rings though the state file is unreadable', async () => {
+      const { ring, until, wait } = await phone([{ sound: 'since_removed' }]);
+      ring.setApp(status);
+      ring.corrupt();
+      // As the app does whenever it is told of news.
+      ring.subscribe(async () => (await ring.report()).armed.length || ring.schedule(sampleAlarm()));
+      until(at('07:00'));
+      await new Promise(process.nextTick);
+      ring.swipeAway();
+      wait(30 * SECOND);
+      expect(ring.sounding).toMatchObject({ sound: 'first_light' });
+    });
+
+    test('the test alarm rings in ten seconds, and stops when told', async () => {
+      const { ring, wait, open } = await phone();
+      await ring.startTest(sampleAlarm({ sound: 'klaxon' }));
+      ring.setApp(status);
+      expect(wait(10 * SECOND).heard).toBe(0);
+      expect(ring.sounding).toMatchObject({ sound: 'klaxon' });
+      expect(await open()).toMatchObject({ test: 'ringing', journal: [] });
+      await ring.stopTest();
+      expect(wait(HOUR).heard).toBe(0);
+    });
+  });
+
+  test('weeks of mornings ring with the app never opened, all but the skipped one', async () => {
+    const { ring, until } = await phone([{ ...WEEKDAYS_ONLY, skipDate: '2027-01-11' }]);
+    ring.setApp('closed');
+    const days = Array.from({ length: 15 }, (_, day) => {
+      until(at('07:00') + day * DAY);
+      return ring.sounding ? 'R' : '-';
+    });
+    expect(days.join('')).toBe('-RRRR--RRRRR--R');
+  });
+
+  test('twenty alarms all ring tomorrow too', async () => {
+    const times = Array.from({ length: 20 }, (_, hour) => `${String(hour + 1).padStart(2, '0')}:00`);
+    const { ring, until } = await phone(times.map((time) => ({ ...WEEKDAYS_ONLY, id: time, time })));
+    ring.setApp('closed');
+    const silent = [11, 12].flatMap((day) => times.filter((time) => until(at(time, day)) && !ring.sounding));
+    expect(silent).toEqual([]);
+  });
+
+  test('a second alarm joins without raising the sound of a mission in progress', async () => {
+    const { ring, until, wait, win } = await phone([{}, { id: 'b', time: '07:05', sound: 'klaxon' }]);
+    until(at('07:04:50'));
+    await ring.hold('quiet');
+    wait(19 * SECOND);
+    expect(ring.sounding).toMatchObject({ sound: 'first_light', level: 'quiet' });
+    wait(SECOND);
+    expect(ring.sounding).toMatchObject({ level: 'full' });
+    await win();
+    ring.setApp('closed');
+    expect(until(at('07:00', 12)).heard).toBe(0);
+  });
+
+  test('turning the volume down is no way out, and the level is the user’s afterwards', async () => {
+    const volume = platform === 'ios' ? 'mediaVolume' : 'alarmVolume';
+    const { ring, until, win } = await phone();
+    until(at('07:00:10'));
+    ring.change({ [volume]: 0 });
+    until(at('07:00:40'));
+    expect(ring.sounding).not.toBeNull();
+    expect(until(at('07:20')).longestSilence).toBeLessThanOrEqual(2 * SECOND);
+    await win();
+    expect(ring.settings[volume]).toBe(0);
+  });
+
+  test('Smart Wake rings early wherever code can run', async () => {
+    const { ring, world, until, win } = await phone([{ smartWakeMinutes: 30 }]);
+    world.sleep = [{ start: '2027-01-11T11:35Z', end: '2027-01-11T11:40Z', stage: 'awake' }];
+    if (platform === 'android') ring.setApp('killed');
+    expect(until(at('06:40')).heard).toBe(0);
+    expect(ring.sounding).not.toBeNull();
+    expect(ring.nextRingAt).toBe(at('07:00'));
+    await win();
+    ring.setApp('closed');
+    expect(until(at('07:00', 12)).heard).toBe(0);
+  });
+
+  test.each([
+    ['02:30', '2027-03-14T07:30Z'],
+    ['01:45', '2027-03-14T06:45Z'],
+    ['01:45', '2027-11-07T05:45Z'],
+    ['01:10', '2027-11-07T05:10Z'],
+  ])('%s rings once, in full, as daylight saving changes at %s', async (time, iso) => {
+    const { ring, until, change } = await phone([]);
+    const start = Date.parse(iso);
+    change({ now: start - 5 * HOUR });
+    await ring.schedule(sampleAlarm({ time }));
+    ring.setApp('closed');
+    expect(until(start).heard).toBe(0);
+    expect(until(start + 25 * MINUTE).longestSilence).toBeLessThan(SECOND);
+    until(start + 30 * MINUTE);
+    expect(until(start + 20 * HOUR).heard).toBe(0);
+  });
+
+  test('a saved phone rings on after a page reload', async () => {
+    const { ring, source, world, until } = await phone();
+    ring.setApp('closed');
+    until(at('06:59'));
+    const reloaded = new FakeAlarmScheduler(platform, source, ring.save());
+    expect(reloaded.msUntilDue()).toBe(MINUTE);
+    world.now += MINUTE;
+    world.monotonic += MINUTE;
+    reloaded.runDue();
+    expect(reloaded.alert).toMatchObject({ title: 'Alarm' });
+  });
+
+  test('erasing leaves nothing queued, not even a ghost', async () => {
+    const { ring, wait } = await phone();
+    ring.fireGhost();
+    expect(ring.sounding).not.toBeNull();
+    await ring.cancelAll();
+    expect(wait(8 * DAY).heard).toBe(0);
+    expect(ring.msUntilDue()).toBeNull();
+  });
+});
+
+describe('what a platform makes impossible', () => {
+  test.each([
+    ['ios', {}, true, true],
+    ['ios', {}, false, false],
+    ['ios', { olderIos: true }, true, false],
+    ['android', {}, true, true],
+    ['android', {}, false, false],
+    ['android', { doNotDisturb: true }, true, false],
+  ])(
+    'on Silent, %s %j with ring-through %s is heard: %s',
+    async (platform, settings, ringThroughSilent, heard) => {
+      const { ring, until } = await bedtime(platform, [{ ringThroughSilent }], { ...settings, silent: true });
+      ring.setApp('closed');
+      expect(until(at('07:30')).heard).toBe(heard ? 30 * MINUTE : 0);
+    },
+  );
+
+  test('on Silent, a swipe that iOS does not report is answered only at the halfway alarm', async () => {
+    const { ring, until } = await bedtime('ios', [{}], { silent: true });
+    ring.setApp('closed');
+    until(at('07:01'));
+    ring.swipeAway(false);
+    expect(until(at('07:30')).longestSilence).toBe(14 * MINUTE);
+  });
+
+  test('after a force-stop Android is silent until the app is opened, which arms it again', async () => {
+    const { ring, until, open } = await bedtime('android');
+    until(at('07:01'));
+    ring.setApp('forceStopped');
+    ring.reboot();
+    expect(until(at('12:00', 12)).heard).toBe(0);
+    expect((await open()).journal).toMatchObject([
+      { kind: 'rang' },
+      { result: 'lost' },
+      { kind: 'couldNotRing' },
+    ]);
+    expect(ring.nextRingAt).toBe(at('07:00', 13));
+  });
+});
+
+test('a call can be made to fail before or after it takes effect', async () => {
+  const { ring } = await bedtime('android', []);
+  ring.failNext('schedule');
+  await expect(ring.schedule(sampleAlarm())).rejects.toThrow('refused');
+  expect(ring.nextRingAt).toBeNull();
+  ring.failNext('schedule', { when: 'after' });
+  await expect(ring.schedule(sampleAlarm())).rejects.toThrow('refused');
+  expect(ring.nextRingAt).toBe(at('07:00'));
+});
