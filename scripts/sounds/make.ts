@@ -7,7 +7,8 @@ import { mastered } from './master';
 import { CUES, RINGS } from './scores';
 import { SAMPLE_RATE, silence, type Track } from './track';
 
-const LUFS = -10;
+const RING_LUFS = -11;
+const CUE_LUFS = -15;
 
 function save(name: string, track: Track): void {
   const samples = Int16Array.from(track, (sample) => Math.round(sample * 0x7fff));
@@ -16,7 +17,8 @@ function save(name: string, track: Track): void {
   writeFileSync(path.join(__dirname, '../../assets/sounds', `${name}.wav`), wave.toBuffer());
 }
 
-for (const [name, score] of Object.entries({ ...RINGS, ...CUES })) save(name, mastered(score(), LUFS));
+for (const [name, score] of Object.entries(RINGS)) save(name, mastered(score(), RING_LUFS));
+for (const [name, score] of Object.entries(CUES)) save(name, mastered(score(), CUE_LUFS));
 
 // An iOS alarm can't be made without a sound, and the alert that ends a ring at its deadline must have none.
 save('silence', silence(1));

@@ -11,7 +11,7 @@ function limited(track: Track): Track {
   for (let at = 0; at < track.length + step; at += step) {
     const around = track.subarray(Math.max(0, at - step), at + step);
     const peak = around.reduce((highest, sample) => Math.max(highest, Math.abs(sample)), CEILING);
-    gains.push(Math.min(CEILING / peak, (gains.at(-1) ?? 1) * 1.02));
+    gains.push(Math.min(CEILING / peak, (gains.at(-1) ?? 1) * 1.04));
   }
   return track.map((sample, i) => {
     const [from, to] = [gains[Math.floor(i / step)]!, gains[Math.floor(i / step) + 1]!];

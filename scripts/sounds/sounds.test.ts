@@ -26,9 +26,9 @@ test('the meter reads the standard’s reference tone as −3.01 LUFS', () => {
 
 const RING_IDS = SOUNDS.map(({ id }) => id);
 
-test.each([...RING_IDS, 'rep', 'won'])(
-  '%s is PCM at −10 LUFS, unclipped, with no click at its ends',
-  (name) => {
+test.each([...RING_IDS.map((id) => [id, -11]), ['rep', -15], ['won', -15]])(
+  '%s is PCM at %d LUFS, unclipped, with no click at its ends',
+  (name, lufs) => {
     const { format, track } = shipped(name);
     expect(format).toMatchObject({
       audioFormat: 1,
@@ -36,7 +36,7 @@ test.each([...RING_IDS, 'rep', 'won'])(
       bitsPerSample: 16,
       sampleRate: SAMPLE_RATE,
     });
-    expect(Math.abs(loudnessOf(track) + 10)).toBeLessThan(0.2);
+    expect(Math.abs(loudnessOf(track) - lufs)).toBeLessThan(0.2);
     expect(track.some((sample) => sample > 0.9 || sample < -0.9)).toBe(false);
     for (const sample of [...track.subarray(-3), ...track.subarray(0, 3)]) {
       expect(Math.abs(sample)).toBeLessThan(0.005);

@@ -57,8 +57,8 @@ export const marimba = (note: number): Voice =>
   struck(
     frequencyOf(note),
     [
-      [1, 1, 0.2],
-      [3.98, 0.5, 0.05],
+      [1, 1, 0.24],
+      [3.98, 0.4, 0.05],
       [9.9, 0.2, 0.014],
     ],
     0.0015,
