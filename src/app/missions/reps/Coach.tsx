@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/constants/theme';
+import type { Exercise } from '@/domain/missions/reps/pose';
+import { SECOND } from '@/domain/time/units';
+import { useServices } from '@/hooks/useServices';
+
+import { DepthGauge } from './DepthGauge';
+import { HINTS } from './hints';
+import type { RepSession } from './repSession';
+
+const NOBODY_HINT_AFTER = 20 * SECOND;
+
+interface CoachProps {
+  exercise: Exercise;
+  session: RepSession;
+}
+
+export function Coach({ exercise, session }: CoachProps) {
+  const { clock, feedback } = useServices();
+  const coaching = useStore(session, ({ counter }) => counter.coaching);
+  const [waitedLong, setWaitedLong] = useState(false);
+  const nobody = coaching === 'nobody';
+  const { title, advice } = HINTS[exercise][nobody && waitedLong ? 'stillNobody' : coaching];
+
+  useEffect(() => {
+    if (!nobody) return;
+    const cancel = clock.after(NOBODY_HINT_AFTER, () => setWaitedLong(true));
+    return () => {
+      cancel();
+      setWaitedLong(false);
+    };
+  }, [clock, nobody]);
+
+  // Hints without advice change twice a rep, and would talk over the count.
+  useEffect(() => {
+    if (advice) feedback.announce(`${title}. ${advice}`);
+  }, [feedback, title, advice]);
+
+  return (
+    <View style={styles.card}>
+      <Text preset="title" maxScale={1} centered>
+        {title}
+      </Text>
+      {advice ? (
+        <Text maxScale={1.2} centered color={colors.softText}>
+          {advice}
+        </Text>
+      ) : (
+        <>
+          <DepthGauge session={session} />
+          <View style={styles.privacy}>
+            <Icon name="lock-closed" size={13} color={colors.secondaryText} />
+            <Text preset="secondary" maxScale={1.1}>
+              Video never leaves this phone
+            </Text>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.tight,
+    justifyContent: 'center',
+    minHeight: 112,
+    paddingHorizontal: space.margin,
+    paddingVertical: space.gap,
+    borderRadius: radius.card,
+    backgroundColor: 'rgba(0, 0, 0, 0.86)',
+  },
+  privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.hair },
+});
