@@ -17,11 +17,11 @@ export class FakeSleepReader implements SleepReader {
   /** How long the tracker takes to hand a sample over. Most wait until their wearer is up. */
   lateByMs: number;
 
-  private readonly clock: Clock;
+  private readonly clock: Pick<Clock, 'now'>;
   private readonly isPermitted: () => boolean;
 
   constructor(
-    clock: Clock,
+    clock: Pick<Clock, 'now'>,
     isPermitted: () => boolean = () => true,
     saved: SavedSleep = { samples: [], locked: false, lateByMs: 0 },
   ) {
