@@ -76,6 +76,8 @@ const config: ExpoConfig = {
     './plugins/withAndroidPrivacy',
     './plugins/withRoomForHistory',
     './plugins/withDirectBoot',
+    './plugins/withSleep',
+    ['./plugins/withAppLock', { screenTime }],
     ['@bacons/apple-targets', { match: screenTime ? '*' : 'widgets' }],
   ],
 };
