@@ -10,6 +10,8 @@ const accessed = (category: string, ...reasons: string[]) => ({
   NSPrivacyAccessedAPITypeReasons: reasons,
 });
 
+const inter = (weight: string) => `./node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
+
 const noMicrophone = { microphonePermission: false, recordAudioAndroid: false };
 
 const config: ExpoConfig = {
@@ -73,6 +75,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { ...noMicrophone, enableBackgroundPlayback: false }],
+    ['expo-font', { fonts: ['200ExtraLight', '400Regular', '600SemiBold', '700Bold'].map(inter) }],
     './plugins/withAndroidPrivacy',
     './plugins/withRoomForHistory',
     './plugins/withDirectBoot',
