@@ -12,6 +12,7 @@ import {
   LABEL_LIMIT,
   SMART_WAKE_MINUTES,
 } from './alarm';
+import { draftRing, keptSkipDate } from './draftRing';
 import { nextOccurrence } from './occurrence';
 import { type Outlook, ringsOf } from './upcoming';
 import { nameAlarm } from './words';
@@ -47,10 +48,7 @@ export function acceptDraft(draft: AlarmDraft & { id: string }, context: SaveCon
   }
   const alarm = tidy(draft, stored, context);
   // After an early win, the next date on which this time occurs is one that this alarm has already had.
-  if (alarm.date && !draft.date) {
-    const daily = { ...alarm, enabled: true, date: undefined, repeatDays: [...WEEKDAYS] };
-    alarm.date = ringsOf(daily, context).next().value?.date;
-  }
+  if (alarm.date && !draft.date) alarm.date = draftRing({ ...alarm, date: undefined }, context)?.date;
   if (!context.isPro) refuseNewProChoices(alarm, stored);
   if (alarm.enabled) {
     refusePast(alarm, context);
@@ -77,10 +75,9 @@ function tidy(draft: AlarmDraft, stored: Alarm | undefined, { now, offsetAt }: S
     const field = error.issues[0]?.path[0] ?? 'alarm';
     throw new Refusal(...(MALFORMED[field] ?? [`This alarm’s ${String(field)} isn’t valid.`]));
   }
-  // Someone who moves an alarm expects it to ring, so a skip doesn't outlive a change of time or days.
   const { skipDate: _, ...alarm } = data;
-  const unmoved = stored?.time === alarm.time && stored.repeatDays.join() === repeatDays.join();
-  return unmoved && stored.enabled && stored.skipDate ? { ...alarm, skipDate: stored.skipDate } : alarm;
+  const skipDate = keptSkipDate(alarm, stored);
+  return skipDate ? { ...alarm, skipDate } : alarm;
 }
 
 /** After a lapse an alarm keeps the Pro choices that it had, so only new ones are refused. */

@@ -19,3 +19,9 @@ export function lapseDate(situation: Situation, lastDay: LocalDate): LocalDate |
   }
   return null;
 }
+
+/** Whether leaving one date out of an alarm is what would end a live streak. */
+export function skipEndsStreak(situation: Situation, alarmId: string, skipDate: LocalDate): boolean {
+  const alarms = situation.alarms.map((alarm) => (alarm.id === alarmId ? { ...alarm, skipDate } : alarm));
+  return lapseDate({ ...situation, alarms }, skipDate) === skipDate;
+}
