@@ -79,8 +79,10 @@ const config: ExpoConfig = {
     './plugins/withAndroidPrivacy',
     './plugins/withRoomForHistory',
     './plugins/withDirectBoot',
+    './plugins/withIosRing',
     './plugins/withSleep',
     ['./plugins/withAppLock', { screenTime }],
+    './plugins/withWidgets',
     ['@bacons/apple-targets', { match: screenTime ? '*' : 'widgets' }],
   ],
 };
