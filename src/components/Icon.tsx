@@ -1,0 +1,40 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { deferred } from './deferred';
+
+type IonName = keyof typeof Ionicons.glyphMap;
+type MaterialName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** An Ionicons name, or `mdi:` and a MaterialCommunityIcons name. */
+export type IconName = IonName | `mdi:${MaterialName}`;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+// The two glyph maps come to 250 kB, which Ringing must not wait for.
+const Ion = deferred(async () => (await import('@expo/vector-icons/Ionicons')).default);
+const Material = deferred(async () => (await import('@expo/vector-icons/MaterialCommunityIcons')).default);
+
+/** Always decoration: whatever holds it carries the name. */
+export function Icon({ name, size = 20, color = colors.text }: IconProps) {
+  return (
+    <View aria-hidden testID={`icon-${name}`} style={[styles.box, { width: size, height: size }]}>
+      {name.startsWith('mdi:') ? (
+        <Material name={name.slice('mdi:'.length) as MaterialName} size={size} color={color} />
+      ) : (
+        <Ion name={name as IonName} size={size} color={color} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+
+import { useLargeText } from './display';
+import { Icon, type IconName } from './Icon';
+import { ProTag } from './ProTag';
+import { SwitchTrack } from './Switch';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  /** A second line. */
+  detail?: string;
+  value?: string;
+  icon?: IconName;
+  iconColor?: string;
+  pro?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Makes the whole row a switch, which `onPress` flips. */
+  checked?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  iconColor,
+  pro,
+  destructive,
+  disabled,
+  checked,
+  onPress,
+}: RowProps) {
+  const stacked = useLargeText();
+  const isSwitch = checked !== undefined;
+  const color = destructive ? colors.destructiveText : colors.text;
+  const shownValue = value ? (
+    <Text preset="secondary" size={15} maxScale={1.7} style={!stacked && styles.value}>
+      {value}
+    </Text>
+  ) : null;
+  const content = (
+    <>
+      {icon && !stacked && <Icon name={icon} size={22} color={iconColor ?? color} />}
+      <View style={styles.words}>
+        <View style={styles.titleLine}>
+          <Text color={color} maxScale={1.7} style={styles.title}>
+            {title}
+          </Text>
+          {pro && <ProTag />}
+        </View>
+        {stacked && shownValue}
+        {detail ? (
+          <Text preset="secondary" maxScale={1.7}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {!stacked && shownValue}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
+      aria-label={[title, pro && 'Pro', value, detail].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+      {isSwitch && <SwitchTrack checked={checked} />}
+      {!isSwitch && !destructive && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={17} color={colors.secondaryText} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    minHeight: 48,
+    paddingVertical: space.tight,
+  },
+  words: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.tight },
+  title: { flexShrink: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  chevron: { marginLeft: -6, marginRight: -space.hair },
+});

@@ -1,0 +1,5 @@
+import type { Services } from '@/services/Services';
+
+import { useApp } from './AppContext';
+
+export const useServices = (): Services => useApp().services;
