@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-
-import { type Alarm, NEW_ALARM } from '@/domain/alarms/alarm';
+import { type Alarm, LABEL_LIMIT, NEW_ALARM } from '@/domain/alarms/alarm';
+import { ringsUntil } from '@/domain/alarms/upcoming';
 import { startRun } from '@/domain/missions/missionRun';
 import { isPending, type Morning, type Result, settleMorning } from '@/domain/mornings/morning';
 import { morningId } from '@/domain/mornings/morningId';
@@ -8,12 +7,10 @@ import { MORNING_LENGTH } from '@/domain/mornings/timing';
 import type { Situation } from '@/domain/Situation';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import type { LocalDate } from '@/domain/time/calendar';
-import { type Instant, type OffsetAt, toInstant, toIso } from '@/domain/time/wallClock';
+import { type Instant, toInstant, toIso } from '@/domain/time/wallClock';
+import { deadlineOf } from '@/domain/widgets/morningSpans';
 
-export const offsetsOf =
-  (zone: string): OffsetAt =>
-  (instant) =>
-    tzOffset(zone, new Date(instant));
+import { offsetsOf } from '../system/zones';
 
 export const sampleAlarm = (fields: Partial<Alarm> = {}): Alarm => ({
   ...NEW_ALARM,
@@ -84,11 +81,35 @@ export const afterProgress = (situation: Situation, done: number): Situation => 
 });
 
 export function afterResult(situation: Situation, result: Result, elapsedMs: number): Situation {
-  const at: Instant = situation.now + elapsedMs;
+  const at = situation.now + elapsedMs;
   const mornings = situation.mornings.map((morning) =>
     isPending(morning)
       ? settleMorning(morning, { result, at, elapsedMs }, null, situation.offsetAt)
       : morning,
   );
   return { ...situation, now: at, mornings, run: null, deadlines: {} };
+}
+
+/** What the app would find at an instant if every alarm until then went unanswered. */
+export function afterIdling(situation: Situation, now: Instant): Situation {
+  const rung = ringsUntil(now, situation)
+    .filter(({ alarm }) => !situation.silentAlarmIds.includes(alarm.id))
+    .reduce((sofar, { alarm, date }) => afterRing(sofar, alarm, date), situation);
+  const mornings = rung.mornings.map((morning) => {
+    const loss = { result: 'lost', at: deadlineOf(morning, rung), elapsedMs: MORNING_LENGTH } as const;
+    return isPending(morning) && loss.at <= now ? settleMorning(morning, loss, null, rung.offsetAt) : morning;
+  });
+  return { ...rung, now, mornings, run: mornings.some(isPending) ? rung.run : null };
+}
+
+/** The largest file: daily alarms with the longest labels, all of today's still ahead but one, which is ringing. */
+export function crowdedSituation(alarmCount: number): Situation {
+  const daily = (hour: number) =>
+    sampleAlarm({
+      time: `${String(hour).padStart(2, '0')}:00`,
+      label: '💪'.repeat(LABEL_LIMIT),
+      missionType: 'sky',
+    });
+  const alarms = Array.from({ length: alarmCount }, (_, hour) => daily(hour));
+  return afterRing(sampleSituation('2027-01-08T00:00', { alarms }), daily(0), '2027-01-08');
 }

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { fonts } from '@/constants/fonts';
 import { widgetColors } from '@/constants/widgetArt';
-
-const FAMILIES = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
 
 interface LineProps {
   children: ReactNode;
   size?: number;
-  weight?: keyof typeof FAMILIES;
+  weight?: keyof typeof fonts;
   color?: string;
   lines?: number;
   capitals?: boolean;
@@ -26,11 +25,7 @@ export function Line({
   return (
     <Text
       numberOfLines={lines}
-      style={[
-        styles.text,
-        { fontSize: size, fontFamily: FAMILIES[weight], color },
-        capitals && styles.capitals,
-      ]}
+      style={[styles.text, { fontSize: size, fontFamily: fonts[weight], color }, capitals && styles.capitals]}
     >
       {children}
     </Text>

@@ -1,20 +1,19 @@
 import type { UpcomingRing } from '../alarms/upcoming';
-import { firstMornings, isPending, type Outcome } from '../mornings/morning';
+import { firstMornings, isPending } from '../mornings/morning';
 import { MORNING_LENGTH } from '../mornings/timing';
 import type { Situation } from '../Situation';
 import { countMornings, type DatedOutcome, streakOn } from '../streaks/streak';
 import { type DayMark, type MarkedDay, weekOf } from '../streaks/week';
 import type { LocalDate } from '../time/calendar';
-import { HOUR } from '../time/units';
-import { type Instant, toInstant } from '../time/wallClock';
+import { dateAt } from '../time/wallClock';
 import { formatDay } from '../time/words';
 import { describeStreak } from './cards';
 import type { DaySpan } from './format';
-import { fixedMoment, type Moment, wallMoment } from './moment';
+import { fixedMoment, midnight, wallMoment, WIDEST_ZONE_CHANGE } from './moment';
 import { deadlineOf } from './morningSpans';
 
-/** From UTC−12 to UTC+14. */
-const WIDEST_ZONE_CHANGE = 26 * HOUR;
+/** Every zone changes its clocks between these times, so only then can a zone decide which moment comes first. */
+const CLOCK_CHANGES = { from: '22:00', until: '05:00' };
 
 const LETTERS: Record<DayMark, string> = {
   won: 'w',
@@ -25,11 +24,6 @@ const LETTERS: Record<DayMark, string> = {
   none: '-',
 };
 
-/** A midnight, or else the ring or the loss of a day's first morning. */
-type Turn = { at: Instant; from: Moment; date: LocalDate } & (
-  { names: DaySpan['names'] } | { outcome: Outcome }
-);
-
 interface Future {
   /** The dates whose midnights can change what is shown, in order. */
   dates: readonly LocalDate[];
@@ -38,58 +32,83 @@ interface Future {
   sounding: readonly UpcomingRing[];
 }
 
-function turnsOf({ dates, rings, sounding }: Future, { mornings, offsetAt, locale }: Situation): Turn[] {
-  const ringDates = [...new Set(rings.map(({ date }) => date))];
-  const turns = dates.map((date): Turn => {
-    const midnight = { date, time: '00:00' };
-    const near = ringDates.filter((other) => other >= date).slice(0, ringDates.includes(date) ? 2 : 1);
-    const names = Object.fromEntries(near.map((other) => [other, formatDay(other, date, locale)]));
-    return { at: toInstant(midnight, offsetAt), from: wallMoment(midnight), date, names };
-  });
-  const counted = new Set(mornings.map(({ date }) => date));
-  for (const ring of sounding) {
-    const { at, date } = ring;
-    if (counted.has(date)) continue;
-    counted.add(date);
-    turns.push(
-      { at, from: wallMoment(ring), date, outcome: 'pending' },
-      { at: at + MORNING_LENGTH, from: wallMoment(ring, MORNING_LENGTH), date, outcome: 'lost' },
-    );
-  }
-  return turns.sort((a, b) => a.at - b.at);
+/** Those of a date's rings that are its first in some zone: a missing 02:30 rings after 03:00. */
+function firstRings(rings: readonly UpcomingRing[]): UpcomingRing[] {
+  const halfHour = ({ time }: UpcomingRing) => 2 * Number(time.slice(0, 2)) + Number(time.slice(3) >= '30');
+  const [first, ...others] = [...rings].sort((a, b) => (a.time < b.time ? -1 : 1));
+  if (!first) return [];
+  if (first.time >= CLOCK_CHANGES.until) return [first];
+  return [
+    first,
+    ...[1, 2].flatMap((later) => others.find((ring) => halfHour(ring) === halfHour(first) + later) ?? []),
+  ];
 }
 
+const withPending = (date: LocalDate, days: readonly DatedOutcome[]): DatedOutcome[] => [
+  ...days,
+  { date, outcome: 'pending' },
+];
+
 function playOut(
-  turns: readonly Turn[],
-  days: readonly DatedOutcome[],
-  { earlierStreak, restDays }: Situation,
-) {
-  const start = turns[0]?.date ?? '';
+  { dates, rings, sounding }: Future,
+  known: readonly DatedOutcome[],
+  situation: Situation,
+): DaySpan[] {
+  const { earlierStreak, restDays, locale } = situation;
+  const start = dates[0] ?? '';
   const before = countMornings(
     earlierStreak,
-    days.filter(({ date }) => date < start),
+    known.filter(({ date }) => date < start),
     restDays,
   );
-  const since = new Map(days.filter(({ date }) => date >= start).map((day) => [day.date, day]));
-  let counted = countMornings(before, [...since.values()], restDays);
-  let today = { date: start, names: {} };
-  let knownWeek: MarkedDay[] = [];
-  let shown = '';
-
+  const since = known.filter(({ date }) => date >= start);
+  const ringDates = [...new Set(rings.map(({ date }) => date))].sort();
   const spans: DaySpan[] = [];
-  for (const turn of turns) {
-    if ('names' in turn) today = turn;
-    else counted = countMornings(before, [...since.set(turn.date, turn).values()], restDays);
-    if (!knownWeek.some(({ date }) => date === today.date)) knownWeek = weekOf(today.date, days, restDays);
+  let knownWeek: MarkedDay[] = [];
+  let overnight: UpcomingRing | undefined;
 
-    const streak = streakOn(counted, today.date, restDays);
-    const week = knownWeek.map(({ date, mark }) => LETTERS[since.get(date)?.outcome ?? mark]).join('');
-    const showing = `${streak} ${week} ${JSON.stringify(today.names)}`;
-    if (showing === shown) continue;
-    shown = showing;
+  for (const today of dates) {
+    if (!knownWeek.some(({ date }) => date === today)) knownWeek = weekOf(today, known, restDays);
     const wins = knownWeek.filter(({ mark }) => mark === 'won').length;
-    const spoken = `${describeStreak(streak)}, ${wins} won this week`;
-    spans.push({ from: turn.from, streak, week, spoken, names: today.names });
+    const near = ringDates.filter((date) => date >= today).slice(0, ringDates.includes(today) ? 2 : 1);
+    const names = Object.fromEntries(near.map((date) => [date, formatDay(date, today, locale)]));
+    const standing = (days: readonly DatedOutcome[]) => {
+      const streak = streakOn(countMornings(before, days, restDays), today, restDays);
+      const marks = knownWeek.map(
+        ({ date, mark }) => LETTERS[days.find((day) => day.date === date)?.outcome ?? mark],
+      );
+      return {
+        streak,
+        week: marks.join(''),
+        spoken: `${describeStreak(streak)}, ${wins} won this week`,
+        names,
+      };
+    };
+
+    const from = wallMoment(midnight(today));
+    const firsts = since.some(({ date }) => date === today)
+      ? []
+      : firstRings(sounding.filter(({ date }) => date === today));
+    const [first] = firsts;
+    spans.push({ from, ...standing(since) });
+    // A ring changes the streak only by filling a gap, when a later date has already had its morning.
+    if (first && since.some(({ date }) => date > today))
+      spans.push({ from: wallMoment(first), ...standing(withPending(today, since)) });
+    if (overnight) {
+      // Last night's morning may still be pending at midnight, or have been pushed past it.
+      const unrung = since.slice(0, -1);
+      spans.push(
+        {
+          from,
+          until: wallMoment(overnight, MORNING_LENGTH),
+          ...standing(withPending(overnight.date, unrung)),
+        },
+        { from, until: wallMoment(overnight), ...standing(unrung) },
+      );
+    }
+    if (first) since.push({ date: today, outcome: 'lost' });
+    spans.push(...firsts.map((ring) => ({ from: wallMoment(ring, MORNING_LENGTH), ...standing(since) })));
+    overnight = first && first.time >= CLOCK_CHANGES.from ? first : undefined;
   }
   return spans;
 }
@@ -99,7 +118,6 @@ function playOut(
  * put it on either side of a midnight: the days around it are told once more, ending at that deadline.
  */
 export function daySpans(situation: Situation, future: Future): DaySpan[] {
-  const turns = turnsOf(future, situation);
   const days = firstMornings(situation.mornings);
   const daysBefore = (instant: Instant) =>
     days.map((day): DatedOutcome =>
@@ -110,11 +128,12 @@ export function daySpans(situation: Situation, future: Future): DaySpan[] {
     .map((morning) => deadlineOf(morning, situation))
     .sort((a, b) => b - a)
     .flatMap((deadline) => {
-      const near = turns.filter(({ at }) => at < deadline + WIDEST_ZONE_CHANGE);
+      const last = dateAt(deadline + WIDEST_ZONE_CHANGE, situation.offsetAt);
+      const near = { ...future, dates: future.dates.filter((date) => date <= last) };
       return playOut(near, daysBefore(deadline), situation).map((span) => ({
         ...span,
         until: fixedMoment(deadline),
       }));
     });
-  return [...playOut(turns, daysBefore(Infinity), situation), ...whilePending];
+  return [...playOut(future, daysBefore(Infinity), situation), ...whilePending];
 }

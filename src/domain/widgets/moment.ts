@@ -1,4 +1,5 @@
-import { MINUTE } from '../time/units';
+import type { LocalDate } from '../time/calendar';
+import { HOUR, MINUTE } from '../time/units';
 import { type Instant, type OffsetAt, toInstant, type WallClock } from '../time/wallClock';
 
 /**
@@ -6,6 +7,11 @@ import { type Instant, type OffsetAt, toInstant, type WallClock } from '../time/
  * (`2027-01-08T07:00+30m`), or an instant that doesn't follow it (`@1799391600000`).
  */
 export type Moment = string;
+
+/** From UTC−12 to UTC+14. */
+export const WIDEST_ZONE_CHANGE = 26 * HOUR;
+
+export const midnight = (date: LocalDate): WallClock => ({ date, time: '00:00' });
 
 export const wallMoment = ({ date, time }: WallClock, laterMs = 0): Moment =>
   laterMs ? `${date}T${time}+${laterMs / MINUTE}m` : `${date}T${time}`;

@@ -8,13 +8,11 @@ import { formatCountdown, formatDate, formatTime, formatWeekday } from '../time/
 import { nextCard, NONE_CARD, silentCard } from './cards';
 import { daySpans } from './daySpans';
 import { type Card, type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
-import { wallMoment } from './moment';
+import { midnight, wallMoment, WIDEST_ZONE_CHANGE } from './moment';
 import { deadlineOf, morningSpans } from './morningSpans';
 
-/** Whole days after today that the file covers at the least. */
-export const DAYS_COVERED = 8;
-
-const midnight = (date: LocalDate) => ({ date, time: '00:00' });
+/** Dates after today that the file covers at the least: eight days, even if the clocks go forward. */
+export const DAYS_COVERED = 9;
 
 const datesAround = (date: LocalDate, first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => shiftDate(date, first + index));
@@ -68,19 +66,20 @@ function wordRings(
 export function widgetFile(situation: Situation): WidgetFile {
   const { now, offsetAt, locale } = situation;
   const today = dateAt(now, offsetAt);
-  // From yesterday, because flying west can bring it back.
-  const yesterday = shiftDate(today, -1);
-  const recent = { ...situation, mornings: situation.mornings.filter(({ date }) => date >= yesterday) };
+  // The file starts before today, because flying west turns the calendar back.
+  const start = toInstant(midnight(today), offsetAt) - WIDEST_ZONE_CHANGE;
+  const firstDay = shiftDate(today, -2);
+  const recent = { ...situation, mornings: situation.mornings.filter(({ date }) => date >= firstDay) };
 
   const lastDay = shiftDate(today, DAYS_COVERED);
   const nextDate = nextRing(recent)?.date ?? today;
   const staleDate = nextDate < lastDay ? shiftDate(lastDay, 1) : shiftDate(nextDate, 2);
   // On the way to a distant alarm, nothing changes between the streak's end and the last week.
-  const dates = datesAround(today, -1, DAYS_COVERED);
+  const dates = datesAround(today, -2, DAYS_COVERED);
   if (nextDate >= lastDay) dates.push(...datesAround(nextDate, -6, 1).filter((date) => date > lastDay));
 
   const staleAt = toInstant(midnight(staleDate), offsetAt);
-  const rings = ringsPast(staleAt, { ...recent, now: toInstant(midnight(yesterday), offsetAt) });
+  const rings = ringsPast(staleAt, { ...recent, now: start });
   const sounding = soundingRings(rings, situation).filter(({ at }) => at < staleAt);
 
   const cards: Card[] = [];
