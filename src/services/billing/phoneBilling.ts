@@ -1,4 +1,4 @@
 import { billingModule } from '../../../modules/billing';
-import { storeBilling } from './storeBilling';
+import { storeBilling } from './phone/storeBilling';
 
 export const phoneBilling = storeBilling(billingModule);

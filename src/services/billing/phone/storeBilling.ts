@@ -3,10 +3,10 @@ import * as z from 'zod/mini';
 import { PLANS, type Purchase } from '@/domain/pro/entitlement';
 import { toIso } from '@/domain/time/wallClock';
 
-import type { BillingModule } from '../../../modules/billing';
-import type { BillingService, Product } from './BillingService';
-import { planOf, PRODUCT_IDS } from './productIds';
-import { checkoutSchema, type StoreOrder, storeOrderSchema, storeProductSchema } from './storeAnswers';
+import type { BillingModule } from '../../../../modules/billing';
+import type { BillingService, Product } from '../BillingService';
+import { planOf, PRODUCT_IDS } from '../productIds';
+import { checkoutSchema, type StoreOrder, storeOrderSchema, storeProductSchema } from '../storeAnswers';
 
 function purchasesIn(orders: readonly StoreOrder[]): Purchase[] {
   return PLANS.flatMap((plan) => {

@@ -1,4 +1,4 @@
-import { PRODUCT_IDS } from './productIds';
+import { PRODUCT_IDS } from '../productIds';
 import { storeBilling } from './storeBilling';
 
 const { monthly, lifetime } = PRODUCT_IDS;
