@@ -1,0 +1,90 @@
+import type { NavigationState } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { deferred } from '@/components/deferred';
+import { DisplayContext } from '@/components/display';
+import type { LinkTarget } from '@/domain/widgets/links';
+import { useActions } from '@/hooks/useActions';
+import { useAppState } from '@/hooks/useAppState';
+import { useServices } from '@/hooks/useServices';
+import type { AppState } from '@/store/state';
+
+import { CrashScreen } from './CrashScreen';
+import { useLinks } from './navigation/useLinks';
+import { RingingScreen } from './ringing/RingingScreen';
+
+const MissionScreen = deferred(async () => (await import('./missions/MissionScreen')).MissionScreen);
+const OutcomeScreen = deferred(async () => (await import('./outcome/OutcomeScreen')).OutcomeScreen);
+const Navigator = deferred(async () => (await import('./navigation/Navigator')).Navigator);
+
+const preloadMission = () => void MissionScreen.preload().then(OutcomeScreen.preload);
+
+/** Changes with each new ring or rehearsal, and not with its progress or with an alarm that joins it. */
+function sceneOf({ ready, run, rehearsalFinished, verdict }: AppState): string {
+  if (!ready) return 'loading';
+  if (run && !rehearsalFinished) return `${run.purpose} ${run.morningIds[0]}`;
+  return run || verdict ? 'outcome' : 'evening';
+}
+
+/**
+ * State decides what exists. While a morning is pending the navigator isn't even mounted, so no gesture, link or
+ * back button has anywhere to go. Its routes are put back afterwards.
+ */
+export function Stage() {
+  const { device, skyClassifier } = useServices();
+  const { fallBack, dismissVerdict } = useActions();
+  const scene = useAppState(sceneOf);
+  const run = useAppState((state) => state.run);
+  const display = useAppState(({ device: { fontScale, reduceMotion } }) => ({ fontScale, reduceMotion }));
+  const [routes, setRoutes] = useState<NavigationState>();
+  const [link, setLink] = useState<LinkTarget | null>(null);
+  const [started, setStarted] = useState<string | null>(null);
+  if (started !== null && started !== scene) setStarted(null);
+
+  useLinks((target, state) => {
+    if (!state.run) setLink(target);
+    else if (target === 'mission') setStarted(sceneOf(state));
+  });
+
+  const inMission = run !== null && scene !== 'outcome';
+  useEffect(() => (inMission ? device.keepAwake() : undefined), [device, inMission]);
+
+  const loading = scene === 'loading';
+  useEffect(() => {
+    // If this fails, the next launch tries again.
+    if (!loading) void Promise.allSettled([skyClassifier.clearLeftovers()]);
+  }, [loading, skyClassifier]);
+
+  function draw() {
+    if (loading) return null;
+    if (scene === 'outcome') return <OutcomeScreen onShown={Navigator.preload} />;
+    if (!run)
+      return (
+        <Navigator
+          routes={routes}
+          onRoutesChange={setRoutes}
+          link={link}
+          onLinkFollowed={() => setLink(null)}
+        />
+      );
+    if (started || run.purpose === 'try') return <MissionScreen run={run} onBack={() => setStarted(null)} />;
+    return <RingingScreen run={run} onShown={preloadMission} onStart={() => setStarted(scene)} />;
+  }
+
+  return (
+    <DisplayContext value={display}>
+      <ErrorBoundary
+        key={scene}
+        FallbackComponent={CrashScreen}
+        onError={() => void fallBack('crashed')}
+        onReset={() => {
+          setRoutes(undefined);
+          dismissVerdict();
+        }}
+      >
+        {draw()}
+      </ErrorBoundary>
+    </DisplayContext>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Sunrise } from '@/components/Sunrise';
+import { Text } from '@/components/Text';
+import { colors, radius, space } from '@/constants/theme';
+import { nextRing } from '@/domain/alarms/upcoming';
+import { describeMission } from '@/domain/missions/missions';
+import type { Attempt } from '@/hooks/useAttempt';
+import { useSituation } from '@/hooks/useSituation';
+
+import { describeRing, describeWait } from '../wording';
+import { ReadyLine } from './ReadyLine';
+import { StreakChip } from './StreakChip';
+
+interface HeroProps {
+  attempt: Attempt;
+}
+
+export function Hero({ attempt }: HeroProps) {
+  return (
+    <View style={styles.hero}>
+      <View style={styles.sky}>
+        <Sunrise low sun={54} sunAt={0.82} hills={18} />
+        <View style={styles.top}>
+          <Text preset="section" color={colors.softText} maxScale={1.2}>
+            Next alarm
+          </Text>
+          <StreakChip />
+        </View>
+        <Countdown />
+      </View>
+      <ReadyLine attempt={attempt} />
+    </View>
+  );
+}
+
+function Countdown() {
+  const situation = useSituation();
+  const next = nextRing(situation);
+  const wait = next ? describeWait(next.at, situation.now) : 'None set';
+  return (
+    <View accessible role="timer" style={styles.countdown}>
+      <Text preset="hero" size={wait.length > 15 ? 32 : 36} maxScale={1}>
+        {wait}
+      </Text>
+      <Text size={15} maxScale={1.5}>
+        {next
+          ? `${describeRing(next, situation)} · ${describeMission(next.alarm)}`
+          : 'All your alarms are off'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderRadius: radius.hero, backgroundColor: colors.nearHill, overflow: 'hidden' },
+  sky: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: 40 },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  countdown: { gap: 2 },
+});

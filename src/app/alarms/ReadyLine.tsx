@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { type Tone, TONES } from '@/components/tones';
+import { space } from '@/constants/theme';
+import { useActions } from '@/hooks/useActions';
+import { useAppState } from '@/hooks/useAppState';
+import type { Attempt } from '@/hooks/useAttempt';
+import type { AppState } from '@/store/state';
+
+function statusOf({ alarms, readiness, unarmedIds }: AppState): { tone: Tone; text: string } {
+  if (!readiness.canRing) return { tone: 'error', text: 'Can’t ring' };
+  if (unarmedIds.length > 0) return { tone: 'error', text: 'Not set on this phone' };
+  if (readiness.obstacles.length > 0) return { tone: 'warning', text: 'May not wake you' };
+  if (!alarms.some(({ enabled }) => enabled)) return { tone: 'info', text: 'Nothing will ring' };
+  return { tone: 'good', text: 'Ready to ring' };
+}
+
+interface ReadyLineProps {
+  attempt: Attempt;
+}
+
+export function ReadyLine({ attempt }: ReadyLineProps) {
+  const { testAlarm } = useActions();
+  const { tone, text } = useAppState(statusOf);
+  const testing = useAppState(({ test }) => test !== 'none');
+  return (
+    <View style={styles.line}>
+      <View role="status" style={styles.status}>
+        <Icon name={TONES[tone].icon} size={17} color={TONES[tone].color} />
+        <Text size={14} maxScale={1.5} style={styles.text}>
+          {text}
+        </Text>
+      </View>
+      <Button
+        variant="link"
+        title="Test alarm"
+        disabled={testing}
+        onPress={() => attempt(() => testAlarm())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.tight,
+  },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: space.tight,
+  },
+  text: { flexShrink: 1 },
+});

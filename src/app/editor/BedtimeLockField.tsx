@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Note } from '@/components/Note';
+import { Row } from '@/components/Row';
+import { formatTime } from '@/domain/time/words';
+import { useActions } from '@/hooks/useActions';
+import { useAppState, useLocale } from '@/hooks/useAppState';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useServices } from '@/hooks/useServices';
+
+import { type PickerProps, PickerSheet } from './PickerSheet';
+import { RowNotes } from './RowNotes';
+import { TimeWheel } from './TimeWheel';
+import type { FieldProps } from './useDraft';
+
+export const DEFAULT_BEDTIME = '22:30';
+
+interface BedtimeLockFieldProps extends FieldProps {
+  onTurnOn: () => void;
+  onPickTime: () => void;
+  /** Its refusal, if it has one. */
+  children: ReactNode;
+}
+
+export function BedtimeLockField({
+  draft: { bedtimeLockAt },
+  onChange,
+  onTurnOn,
+  onPickTime,
+  children,
+}: BedtimeLockFieldProps) {
+  const { screenTime } = useServices().permissions;
+  const { chooseLockedApps } = useActions();
+  const { attempt, refusal } = useAttempt();
+  const locale = useLocale();
+  const { isPro, hasApps, denied } = useAppState(({ entitlement, permissions, preferences }) => ({
+    isPro: entitlement.isPro,
+    hasApps: preferences.appSelectionToken !== null,
+    denied: permissions.screenTime === 'denied',
+  }));
+  const on = bedtimeLockAt !== null;
+
+  return (
+    <>
+      <Row
+        title="Bedtime lock"
+        pro={!isPro}
+        checked={on}
+        onPress={on ? () => onChange({ bedtimeLockAt: null }) : onTurnOn}
+      />
+      {on && isPro && (
+        <>
+          <Row title="Lock from" value={formatTime(bedtimeLockAt, locale)} onPress={onPickTime} />
+          <Row
+            title="Apps to lock"
+            value={hasApps ? 'Chosen' : 'None yet'}
+            onPress={() => attempt(chooseLockedApps)}
+          />
+        </>
+      )}
+      <RowNotes>
+        {on && isPro && (
+          <Note>They unlock when this alarm’s morning ends. Calls and Settings always work.</Note>
+        )}
+        {on && !isPro && <Note tone="warning">Off until you renew Pro.</Note>}
+        {refusal && <Note tone="error">{refusal.message}</Note>}
+        {children}
+        {children && denied ? (
+          <Button
+            variant="link"
+            title="Allow it in Settings"
+            onPress={() => attempt(() => screenTime.openSettings())}
+          />
+        ) : null}
+      </RowNotes>
+    </>
+  );
+}
+
+export function LockTimeSheet({ draft, onChange, onClose }: PickerProps) {
+  return (
+    <PickerSheet title="Lock apps from" onClose={onClose}>
+      <TimeWheel
+        time={draft.bedtimeLockAt ?? DEFAULT_BEDTIME}
+        onChange={(bedtimeLockAt) => onChange({ bedtimeLockAt })}
+      />
+    </PickerSheet>
+  );
+}

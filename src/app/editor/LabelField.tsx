@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useDisplay } from '@/components/display';
+import { Text } from '@/components/Text';
+import { fonts } from '@/constants/fonts';
+import { colors, space } from '@/constants/theme';
+import { LABEL_LIMIT } from '@/domain/alarms/alarm';
+
+import { RowNotes } from './RowNotes';
+import type { FieldProps } from './useDraft';
+
+const COUNT_FROM = LABEL_LIMIT - 10;
+
+interface LabelFieldProps extends FieldProps {
+  children: ReactNode;
+}
+
+export function LabelField({ draft, onChange, children }: LabelFieldProps) {
+  const fontSize = 16 * Math.min(useDisplay().fontScale, 1.5);
+  const { length } = [...draft.label];
+  return (
+    <>
+      <View style={styles.row}>
+        <Text aria-hidden maxScale={1.7}>
+          Label
+        </Text>
+        <TextInput
+          aria-label="Label"
+          value={draft.label}
+          onChangeText={(label) => onChange({ label })}
+          placeholder="Optional"
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          keyboardAppearance="dark"
+          enterKeyHint="done"
+          autoComplete="off"
+          allowFontScaling={false}
+          style={[styles.input, { fontSize }]}
+        />
+        {length >= COUNT_FROM && (
+          <Text
+            preset="caption"
+            maxScale={1.2}
+            color={length > LABEL_LIMIT ? colors.destructiveText : undefined}
+            tabular
+          >
+            {length}/{LABEL_LIMIT}
+          </Text>
+        )}
+      </View>
+      <RowNotes>{children}</RowNotes>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    textAlign: 'right',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,78 @@
+import { createContext, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Header } from '@/components/Header';
+import { Screen, type ScreenProps } from '@/components/Screen';
+import { colors } from '@/constants/theme';
+import { PROGRESS_HOLD } from '@/domain/mornings/timing';
+import { SECOND } from '@/domain/time/units';
+import { formatStopwatch } from '@/domain/time/words';
+import { useTimeLeft } from '@/hooks/useNow';
+
+import type { RingLevel } from './MissionProps';
+
+const SOUND_LINES = {
+  full: { icon: 'volume-high', text: 'Progress turns the sound down' },
+  quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND} s. Keep going` },
+  silent: { icon: 'volume-mute', text: 'Sound is off while you stay here' },
+} as const;
+
+interface Surroundings {
+  /** Null in Try mission, where nothing rings. */
+  sound: RingLevel | null;
+  onBack?: () => void;
+  /** Set once hard math is on offer. */
+  onWayOut: (() => void) | null;
+}
+
+export const SurroundingsContext = createContext<Surroundings>({ sound: null, onWayOut: null });
+
+interface MissionFrameProps extends Pick<ScreenProps, 'backdrop' | 'footer' | 'contentStyle' | 'scrollRef'> {
+  title: string;
+  children?: ReactNode;
+}
+
+/** What every mission is drawn in: the header, the time left, the state of the sound and the way out. */
+export function MissionFrame({ title, footer, ...screen }: MissionFrameProps) {
+  const { sound, onBack, onWayOut } = use(SurroundingsContext);
+  return (
+    <Screen
+      {...screen}
+      header={<Header title={title} onBack={onBack} right={<TimeLeft />} />}
+      footer={
+        <>
+          {sound && (
+            <View style={styles.sound}>
+              <Chip {...SOUND_LINES[sound]} color={colors.softText} maxScale={1} />
+            </View>
+          )}
+          {footer}
+          {onWayOut && <Button title="Do hard math instead" variant="secondary" onPress={onWayOut} />}
+        </>
+      }
+    />
+  );
+}
+
+function TimeLeft() {
+  const left = useTimeLeft();
+  if (left === null) return <Chip text="Practice" maxScale={1} style={styles.time} />;
+  const text = formatStopwatch(left);
+  return (
+    <Chip
+      accessible
+      role="timer"
+      aria-label={`${text} left`}
+      text={text}
+      maxScale={1.15}
+      style={styles.time}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sound: { alignItems: 'center' },
+  time: { backgroundColor: colors.card },
+});

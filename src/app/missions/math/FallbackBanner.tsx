@@ -1,0 +1,40 @@
+import { Banner, type BannerProps } from '@/components/Banner';
+import { DisplayContext, useDisplay } from '@/components/display';
+import type { Fallback } from '@/domain/missions/missionRun';
+import { MISSIONS } from '@/domain/missions/missions';
+import { useAppState } from '@/hooks/useAppState';
+import { useServices } from '@/hooks/useServices';
+
+interface FallbackBannerProps {
+  /** The screen is short, and the problem needs the room more than these words do. */
+  compact: boolean;
+}
+
+/** Says why math stands in for the planned mission, unless the sleeper chose it. */
+export function FallbackBanner({ compact }: FallbackBannerProps) {
+  const { permissions } = useServices();
+  const display = useDisplay();
+  const run = useAppState((state) => state.run);
+  if (!run?.fallback || run.fallback === 'wayOut') return null;
+
+  const { name, unit } = MISSIONS[run.planned.missionType];
+  const banners: Record<Exclude<Fallback, 'wayOut'>, BannerProps> = {
+    cameraDenied: {
+      icon: 'videocam-off',
+      title: 'The camera is off, so it’s math today',
+      message: `Allow it in Settings to ${unit === 'reps' ? 'count' : 'take a'} ${name.toLowerCase()}.`,
+      onPress: () => permissions.camera.openSettings(),
+    },
+    cameraFailed: {
+      icon: 'videocam-off',
+      title: 'The camera isn’t working, so it’s math today',
+      message: 'It counts just the same.',
+    },
+    crashed: { title: 'Something went wrong, so it’s easy math today', message: 'It counts just the same.' },
+  };
+  return (
+    <DisplayContext value={compact ? { ...display, fontScale: Math.min(1, display.fontScale) } : display}>
+      <Banner {...banners[run.fallback]} />
+    </DisplayContext>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { useBackButton } from '@/components/useBackButton';
+import { useActions } from '@/hooks/useActions';
+import { useAppState } from '@/hooks/useAppState';
+
+import { MorningOver } from './MorningOver';
+import { MorningWon } from './MorningWon';
+import { RehearsalDone } from './RehearsalDone';
+
+interface OutcomeScreenProps {
+  onShown: () => void;
+}
+
+export function OutcomeScreen({ onShown }: OutcomeScreenProps) {
+  const { dismissVerdict, leaveRehearsal } = useActions();
+  const { run, verdict } = useAppState(({ run, verdict }) => ({ run, verdict }));
+  const onDone = run ? leaveRehearsal : dismissVerdict;
+  useBackButton(onDone);
+  useEffect(() => void onShown(), [onShown]);
+
+  if (run) return <RehearsalDone run={run} onDone={onDone} />;
+  if (!verdict) return null;
+  const Outcome = verdict.morning.outcome === 'won' ? MorningWon : MorningOver;
+  return <Outcome verdict={verdict} onDone={onDone} />;
+}

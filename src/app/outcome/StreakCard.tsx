@@ -1,0 +1,75 @@
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { across, useGlide } from '@/components/motion';
+import { Note } from '@/components/Note';
+import { Text } from '@/components/Text';
+import { WeekStrip } from '@/components/WeekStrip';
+import { colors } from '@/constants/theme';
+import type { Outcome } from '@/domain/mornings/morning';
+import type { Verdict } from '@/domain/mornings/verdict';
+import { shownStreak } from '@/domain/Situation';
+import { weekOf } from '@/domain/streaks/week';
+import { useSituation } from '@/hooks/useSituation';
+
+const TOGETHER: Partial<Record<Outcome, string>> = { won: ' with one mission', skipped: ' with one skip' };
+
+interface StreakCardProps {
+  verdict: Verdict;
+}
+
+/** What a morning did to the streak, and where it sits in its week. */
+export function StreakCard({ verdict: { morning, mornings, counted, streakBefore } }: StreakCardProps) {
+  const situation = useSituation();
+  const { current } = shownStreak(situation);
+  const changed = counted && current !== streakBefore;
+  const ticked = useGlide(1, { from: changed && current > 0 ? 0 : 1, duration: 700, delay: 450 });
+  return (
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={`${current} day streak${changed ? `, was ${streakBefore}` : ''}`}
+        style={styles.streak}
+      >
+        <Icon name="flame" size={34} color={current > 0 ? colors.morning : colors.secondaryText} />
+        {changed && (
+          <>
+            <Text size={28} maxScale={1} color={colors.secondaryText}>
+              {streakBefore}
+            </Text>
+            <Icon name="arrow-forward" color={colors.secondaryText} />
+          </>
+        )}
+        <Animated.View style={{ transform: [{ scale: across(ticked, [0.6, 1, 1.35, 1]) }] }}>
+          <Text preset="display" size={48}>
+            {current}
+          </Text>
+        </Animated.View>
+        <Text color={colors.secondaryText} maxScale={1.4}>
+          day streak
+        </Text>
+      </View>
+      <WeekStrip
+        days={weekOf(morning.date, situation.mornings, situation.restDays)}
+        locale={situation.locale}
+        today={morning.date}
+      />
+      {mornings > 1 && (
+        <Note>{`${mornings === 2 ? 'Both' : `All ${mornings}`} alarms were ${morning.outcome}${TOGETHER[morning.outcome] ?? ''}.`}</Note>
+      )}
+      {!counted && <Note>This day was already counted by its first alarm.</Note>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  streak: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 10,
+  },
+});
