@@ -264,11 +264,15 @@ export class FakePhone {
     await this.settle();
   }
 
-  /** A trip to the system's settings and back. `alarms` takes notifications with it, so that nothing can ring. */
-  async setPermission(name: PermissionName, granted: boolean): Promise<void> {
+  /** `alarms` takes notifications with it, so that nothing can ring. */
+  setPermission(name: PermissionName, granted: boolean): Promise<void> {
+    return this.setPermissions(name === 'alarms' ? ['alarms', 'notifications'] : [name], granted);
+  }
+
+  /** A trip to the system's settings and back. */
+  async setPermissions(names: readonly PermissionName[], granted: boolean): Promise<void> {
     const wasInFront = this.app?.inFront;
     await this.leaveApp();
-    const names = name === 'alarms' ? (['alarms', 'notifications'] as const) : [name];
     this.permissions.choose(names, granted);
     await (wasInFront ? this.openApp() : this.settle());
   }

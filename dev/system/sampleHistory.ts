@@ -1,4 +1,5 @@
 import { type Alarm, NEW_ALARM } from '@/domain/alarms/alarm';
+import { nextOccurrence } from '@/domain/alarms/occurrence';
 import type { MissionType } from '@/domain/missions/missions';
 import type { Morning, Result } from '@/domain/mornings/morning';
 import { morningId } from '@/domain/mornings/morningId';
@@ -7,6 +8,7 @@ import { ring, settle } from '@/domain/mornings/transitions';
 import { type LocalDate, shiftDate, WEEKDAYS } from '@/domain/time/calendar';
 import { SECOND } from '@/domain/time/units';
 import { type OffsetAt, toInstant, toIso } from '@/domain/time/wallClock';
+import type { Clock } from '@/services/clock/Clock';
 import { encode } from '@/store/persistence/format';
 import { byMonthKey } from '@/store/persistence/history';
 
@@ -39,6 +41,10 @@ function resultOn(daysAgo: number): Result {
   if ([13, 36, 38, 45].includes(daysAgo % 53)) return 'lost';
   return daysAgo % 41 === 18 ? 'skipped' : 'won';
 }
+
+/** The date of the sample alarm's next ring, so that a history which ends the day before leaves no gap. */
+export const firstDayToCome = ({ now, offsetAt }: Clock): LocalDate =>
+  nextOccurrence({ time: TIME, repeatDays: WEEKDAYS }, now(), offsetAt)!.date;
 
 /** A morning a day, oldest first, made by the app's own transitions. The same span gives the same mornings. */
 export function sampleMornings({ today, days, offsetAt }: HistorySpan): Morning[] {

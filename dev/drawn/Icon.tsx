@@ -1,0 +1,20 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps } from 'react';
+import { Image } from 'react-native';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+}
+
+/** Takes the colour of the text around it. */
+export function Icon({ name, size = 18 }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={size} color="currentColor" />;
+}
+
+export function DaywonIcon({ size }: Required<Pick<IconProps, 'size'>>) {
+  const style = { width: size, height: size, borderRadius: size * 0.23 };
+  return <Image aria-hidden source={require('../../assets/icons/icon.png')} style={style} />;
+}

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { BrowserProps } from '../browser/Desk';
+import { CAMERA_CHOICES, type CameraSource } from '../camera/DevCamera';
+import { Icon } from '../drawn/Icon';
+import { Toggle } from '../drawn/Toggle';
+import { SKY_SCENES } from '../sky/scenes';
+import { Choice, Drawer, Key } from './parts';
+
+const SCENE_NAMES = Object.fromEntries(SKY_SCENES.map(({ id, name }) => [id, name]));
+
+export function CameraDrawer({ browser }: BrowserProps) {
+  const { camera, skyClassifier } = browser;
+  const { source } = camera;
+  const [problem, setProblem] = useState('');
+
+  async function attempt(task: () => unknown) {
+    setProblem('');
+    try {
+      await task();
+    } catch (error) {
+      setProblem((error as Error).message);
+    }
+  }
+
+  const film = (file?: File) => file && attempt(() => camera.drop(file));
+  const onDrag = useEffectEvent((event: DragEvent) => {
+    event.preventDefault();
+    if (event.type === 'drop') void film(event.dataTransfer?.files[0]);
+  });
+
+  // Anywhere on the page, since a file that misses the zone would otherwise replace the page.
+  useEffect(() => {
+    const listening = new AbortController();
+    for (const type of ['dragover', 'drop'] as const) {
+      addEventListener(type, (event) => onDrag(event), { signal: listening.signal });
+    }
+    return () => listening.abort();
+  }, []);
+
+  const name = 'name' in source ? source.name : CAMERA_CHOICES[source.kind];
+  return (
+    <Drawer icon="videocam" color="#34A853" title="Camera" status={name}>
+      <Choice<CameraSource['kind']>
+        label="Points at"
+        value={source.kind}
+        options={{ ...CAMERA_CHOICES, [source.kind]: name }}
+        onChange={(kind) => kind !== 'video' && kind !== 'photo' && window.phone.setCamera(kind)}
+      />
+      <label className="drop-zone">
+        <Icon name="film-outline" size={22} />
+        Drop a video or photo, or choose one. The real models look at it.
+        <input type="file" accept="video/*,image/*" onChange={({ target }) => film(target.files?.[0])} />
+      </label>
+      <Choice
+        label="Drawn scene"
+        value={skyClassifier.scene}
+        options={SCENE_NAMES}
+        onChange={window.phone.showSkyScene}
+      />
+      <Toggle
+        label="The figure exercises by itself"
+        on={browser.autoplay}
+        onChange={(on) => browser.run(() => browser.setAutoplay(on))}
+      />
+      <div className="keys">
+        <Key label="Do one rep" onPress={() => attempt(() => window.phone.doReps(1))} />
+        <Key label="Do five" onPress={() => attempt(() => window.phone.doReps(5))} />
+      </div>
+      {problem && <p role="alert">{problem}</p>}
+    </Drawer>
+  );
+}
