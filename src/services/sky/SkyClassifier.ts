@@ -8,7 +8,7 @@ export interface SkyPhoto extends SkyReading {
 }
 
 export interface SkyShutter {
-  /** Photographs and classifies what the view shows. However it ends, no file is left. */
+  /** Photographs and classifies the square that the view shows. However it ends, no file is left. */
   takePhoto(): Promise<SkyPhoto>;
 }
 
@@ -16,11 +16,11 @@ export interface SkyCameraProps {
   /** Called when the camera starts to deliver frames, which a blocked camera never does. */
   onReady: (shutter: SkyShutter) => void;
   /** The camera is missing or could not start. */
-  onError: (error: Error) => void;
+  onError: () => void;
 }
 
 export interface SkyClassifier {
-  /** The rear camera's live view. It fills its parent, and the camera runs only while it is mounted. */
+  /** The rear camera's live view. It fills its square parent, and the camera runs only while it is mounted. */
   Camera: ComponentType<SkyCameraProps>;
   /** Deletes a photo left by an app that was killed while classifying it. Called at launch. */
   clearLeftovers(): Promise<void>;

@@ -2,7 +2,7 @@
 export const PASS_FRACTION = 0.4;
 
 /** The mask is a square grid with this many cells a side, stretched over the whole photo. */
-export const MASK_SIDE = 20;
+export const MASK_SIDE = 32;
 
 export interface SkyReading {
   /** The share of the photo taken for sky, from 0 to 1. */
@@ -19,8 +19,9 @@ const GLIMPSE_FRACTION = 0.1;
 
 export function skyVerdict({ fraction, isDark }: SkyReading): SkyVerdict {
   if (fraction >= PASS_FRACTION) return 'pass';
-  if (isDark) return 'dark';
-  return fraction >= GLIMPSE_FRACTION ? 'tooLittleSky' : 'noSky';
+  // A dark room with a daylit window needs a step closer, not a wait for dawn.
+  if (fraction >= GLIMPSE_FRACTION) return 'tooLittleSky';
+  return isDark ? 'dark' : 'noSky';
 }
 
 /** Rounds down, so a photo that failed never reads 40%. */

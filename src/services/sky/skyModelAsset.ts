@@ -1,0 +1,1 @@
+export { default as skyModelAsset } from '../../../assets/models/sky.tflite';
