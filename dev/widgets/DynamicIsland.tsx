@@ -5,7 +5,8 @@ import { colors } from '@/constants/theme';
 import { widgetColors } from '@/constants/widgetArt';
 import { linkFor } from '@/domain/widgets/links';
 
-import { ActivityBanner, faceOf } from './parts/ActivityBanner';
+import { faceOf } from './faceOf';
+import { ActivityBanner } from './parts/ActivityBanner';
 import { Glyph } from './parts/Glyph';
 import { layout } from './parts/layout';
 import { Line } from './parts/Line';

@@ -4,7 +4,8 @@ import { widgetColors } from '@/constants/widgetArt';
 import { ICONS } from '@/domain/widgets/format';
 import { linkFor } from '@/domain/widgets/links';
 
-import { ActivityBanner, faceOf } from './parts/ActivityBanner';
+import { faceOf } from './faceOf';
+import { ActivityBanner } from './parts/ActivityBanner';
 import { Glyph } from './parts/Glyph';
 import { layout } from './parts/layout';
 import { Notification } from './parts/Notification';

@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { widgetColors } from '@/constants/widgetArt';
 import type { Instant } from '@/domain/time/wallClock';
 
-import { ACTIVE_LIMIT, type Face } from '../core/activities';
 import type { ShownActivity } from '../core/activityPlan';
+import { faceOf } from '../faceOf';
 import { timerText } from '../systemTime';
 import { Glyph } from './Glyph';
 import { layout } from './layout';
 import { Line } from './Line';
-
-/** iOS redraws an activity when it goes stale, unless the eight hours ran out first. */
-export const faceOf = ({ content, startedAt }: ShownActivity, now: Instant): Face =>
-  now >= content.until && content.until < startedAt + ACTIVE_LIMIT ? content.after : content.face;
 
 export interface ActivityProps {
   activity: ShownActivity;

@@ -29,9 +29,9 @@ function NextAlarm(props: WidgetProps) {
         <Streak entry={entry} />
       </View>
       <View style={styles.time}>
-        <Title card={card} size={card.title.length > 4 ? 34 : 40} />
+        <Title card={card} size={40} />
       </View>
-      <Line>{countdownText(props)}</Line>
+      <Line ticks>{countdownText(props)}</Line>
       <Line color={widgetColors.softText}>{card.label}</Line>
       <View style={[layout.row, styles.foot]}>
         <Glyph icon={card.icon} size={16} color={widgetColors.morning} />
@@ -58,11 +58,11 @@ export function Summary(props: SummaryProps) {
         <Glyph icon={card.icon} size={28} color={tint} />
         <Streak entry={entry} />
       </View>
-      <Title card={card} size={card.action ? 22 : Math.min(20, 250 / card.title.length)} />
+      <Title card={card} size={card.action ? 22 : 20} />
       {card.action ? (
         <>
           <View style={layout.spread}>
-            <Line weight="semibold" color={tint}>
+            <Line weight="semibold" color={tint} ticks>
               {countdownText(props)}
             </Line>
             {wide && <Line color={tint}>{card.detail}</Line>}
@@ -87,7 +87,7 @@ export function Summary(props: SummaryProps) {
 
 const styles = StyleSheet.create({
   head: { marginBottom: 4 },
-  time: { marginTop: 6 },
+  time: { marginTop: 3 },
   foot: { marginTop: 'auto' },
   action: { height: 38, borderRadius: 12, backgroundColor: widgetColors.onMorning },
 });

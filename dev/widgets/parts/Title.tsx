@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { widgetColors } from '@/constants/widgetArt';
 import type { Card } from '@/domain/widgets/format';
 
 import { Line } from './Line';
+
+const EMS_PER_LETTER = 0.63;
+const PERIOD_WIDTH = 24;
 
 export const inkOf = ({ state }: Card): string =>
   state === 'ringing' ? widgetColors.onMorning : widgetColors.text;
@@ -13,10 +17,13 @@ interface TitleProps {
   size: number;
 }
 
+/** Both phones shrink a title to fit, which a browser doesn't do by itself. */
 export function Title({ card, size }: TitleProps) {
+  const [width, setWidth] = useState(Infinity);
+  const fitting = (width - (card.period ? PERIOD_WIDTH : 0)) / (card.title.length * EMS_PER_LETTER);
   return (
-    <View style={styles.title}>
-      <Line size={size} weight="bold" color={inkOf(card)}>
+    <View style={styles.title} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Line size={Math.min(size, fitting)} weight="bold" color={inkOf(card)}>
         {card.title}
       </Line>
       <Line weight="semibold">{card.period}</Line>

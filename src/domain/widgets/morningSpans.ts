@@ -7,18 +7,17 @@ import { shownStreak, type Situation } from '../Situation';
 import { HOUR } from '../time/units';
 import type { Instant } from '../time/wallClock';
 import { LOST_CARD, outcomeCard, ringingCard } from './cards';
-import type { Card, MorningSpan } from './format';
+import type { Deck } from './Deck';
+import type { MorningSpan } from './format';
 import { fixedMoment, wallMoment } from './moment';
 
 /** How long a widget shows an outcome, unless another alarm rings first. */
 export const OUTCOME_LENGTH = 2 * HOUR;
 
-type PlaceCard = (card: Card) => number;
-
 export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Situation): Instant =>
   deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
 
-function knownOutcomes(situation: Situation, place: PlaceCard): MorningSpan[] {
+function knownOutcomes(situation: Situation, deck: Deck): MorningSpan[] {
   return situation.mornings
     .slice(-ALARM_LIMIT)
     .map((morning) => ({
@@ -30,18 +29,19 @@ function knownOutcomes(situation: Situation, place: PlaceCard): MorningSpan[] {
     .map(({ result, at }) => ({
       from: fixedMoment(at),
       until: fixedMoment(at + OUTCOME_LENGTH),
-      card: place(outcomeCard(result, shownStreak(situation).current)),
+      card: deck.place(outcomeCard(result, shownStreak(situation).current)),
     }));
 }
 
-function ringSpans(situation: Situation, rings: readonly UpcomingRing[], place: PlaceCard): MorningSpan[] {
+function ringSpans(situation: Situation, rings: readonly UpcomingRing[], deck: Deck): MorningSpan[] {
   const { mornings, run } = situation;
   const spans: MorningSpan[] = [];
+  const cardOf = deck.perAlarm((alarm) => ringingCard(alarm, 0));
   let card = 0;
   let quietAt = -Infinity;
   for (const morning of mornings.filter(isPending)) {
     const deadline = deadlineOf(morning, situation);
-    card = place(ringingCard(run ? performedMission(run) : morning, run?.done ?? 0));
+    card = deck.place(ringingCard(run ? performedMission(run) : morning, run?.done ?? 0));
     quietAt = Math.max(quietAt, deadline);
     spans.push({
       ring: wallMoment({ date: morning.date, time: morning.setTime }),
@@ -51,7 +51,7 @@ function ringSpans(situation: Situation, rings: readonly UpcomingRing[], place: 
   }
   for (const ring of rings) {
     // An alarm that joins a pending morning shares its mission.
-    if (ring.at >= quietAt) card = place(ringingCard(ring.alarm, 0));
+    if (ring.at >= quietAt) card = cardOf(ring.alarm);
     quietAt = ring.at + MORNING_LENGTH;
     spans.push({ from: wallMoment(ring), until: wallMoment(ring, MORNING_LENGTH), card });
   }
@@ -62,16 +62,16 @@ function ringSpans(situation: Situation, rings: readonly UpcomingRing[], place: 
 export function morningSpans(
   situation: Situation,
   rings: readonly UpcomingRing[],
-  place: PlaceCard,
+  deck: Deck,
 ): MorningSpan[] {
-  const lost = place(LOST_CARD);
+  const lost = deck.place(LOST_CARD);
   return [
-    ...knownOutcomes(situation, place),
+    ...knownOutcomes(situation, deck),
     ...rings.map((ring) => ({
       from: wallMoment(ring, MORNING_LENGTH),
       until: wallMoment(ring, MORNING_LENGTH + OUTCOME_LENGTH),
       card: lost,
     })),
-    ...ringSpans(situation, rings, place).reverse(),
+    ...ringSpans(situation, rings, deck).reverse(),
   ];
 }

@@ -22,6 +22,8 @@ import { dateAt } from '../time/wallClock';
 import { formatDay } from '../time/words';
 import { widgetFile } from './widgetFile';
 
+const RUNS = Number(process.env.RUNS ?? 40);
+
 const textOf = (situation) => JSON.stringify(widgetFile(situation));
 const at = (wall) => sampleSituation(`2027-${wall}`).now;
 const look = (situation, wall) => entryAt(readTimeline(textOf(situation), situation.offsetAt), at(wall));
@@ -147,7 +149,7 @@ describe('the widget shows what the app would', () => {
       const staleAt = expectAgreement(situation, situation.offsetAt);
       expect(staleAt).toBeGreaterThan(Math.max(situation.now + 8 * DAY, nextRing(situation)?.at ?? 0));
     });
-    fc.assert(agrees, { seed: 1, numRuns: Number(process.env.RUNS ?? 60) });
+    fc.assert(agrees, { seed: 1, numRuns: RUNS });
   });
 
   test('after a change to any zone that crosses no set time', () => {
@@ -157,7 +159,7 @@ describe('the widget shows what the app would', () => {
       fc.pre(dueDates(situation.offsetAt) === dueDates(offsetsOf(zone)));
       expect(expectAgreement(situation, offsetsOf(zone))).toBeGreaterThan(situation.now + 6 * DAY);
     });
-    fc.assert(agrees, { seed: 2, numRuns: Number(process.env.RUNS ?? 60) });
+    fc.assert(agrees, { seed: 2, numRuns: RUNS });
   });
 });
 

@@ -2,12 +2,13 @@ import { nextRing, ringsOf, type UpcomingRing } from '../alarms/upcoming';
 import { isPending } from '../mornings/morning';
 import { morningId } from '../mornings/morningId';
 import type { Situation } from '../Situation';
-import { daysBetween, type LocalDate, shiftDate, weekdaysFrom } from '../time/calendar';
+import { daysBetween, type LocalDate, shiftDate, weekdayOf, WEEKDAYS, weekdaysFrom } from '../time/calendar';
 import { dateAt, type Instant, toInstant } from '../time/wallClock';
 import { formatCountdown, formatDate, formatTime, formatWeekday } from '../time/words';
-import { nextCard, NONE_CARD, silentCard } from './cards';
+import { nextCard, silentCard } from './cards';
 import { daySpans } from './daySpans';
-import { type Card, type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
+import { Deck } from './Deck';
+import { type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
 import { midnight, wallMoment, WIDEST_ZONE_CHANGE } from './moment';
 import { deadlineOf, morningSpans } from './morningSpans';
 
@@ -47,18 +48,22 @@ function wordRings(
   rings: readonly UpcomingRing[],
   today: LocalDate,
   { locale, silentAlarmIds }: Situation,
-  place: (card: Card) => number,
+  deck: Deck,
 ): Ring[] {
-  const cardByAlarm = new Map<string, number>();
+  const cardOf = deck.perAlarm((alarm) =>
+    (silentAlarmIds.includes(alarm.id) ? silentCard : nextCard)(alarm, locale),
+  );
+  const weekdays = WEEKDAYS.map((day) => formatWeekday(day, 'weekdayShort', locale));
   return rings.map((ring, index) => {
-    const { alarm, date } = ring;
-    const word = silentAlarmIds.includes(alarm.id) ? silentCard : nextCard;
-    const card = cardByAlarm.get(alarm.id) ?? place(word(alarm, locale));
-    cardByAlarm.set(alarm.id, card);
-    // A weekday alone would mislead if it could be shown a week or more ahead.
-    const firstShown = rings[index - 2]?.date ?? today;
-    const day = formatDate(date, daysBetween(firstShown, date) < 7 ? 'weekdayShort' : 'dayAndMonth', locale);
-    return { at: wallMoment(ring), when: `${day} ${formatTime(ring.time, locale)}`, card };
+    // A ring is first shown once the one two back has rung. A week ahead, its weekday alone would mislead.
+    const twoBack = rings[index - 2]?.date ?? today;
+    const isNear = daysBetween(twoBack > today ? twoBack : today, ring.date) < 7;
+    const day = isNear ? weekdays[weekdayOf(ring.date)] : formatDate(ring.date, 'dayAndMonth', locale);
+    return {
+      at: wallMoment(ring),
+      when: `${day} ${formatTime(ring.time, locale)}`,
+      card: cardOf(ring.alarm),
+    };
   });
 }
 
@@ -82,15 +87,7 @@ export function widgetFile(situation: Situation): WidgetFile {
   const rings = ringsPast(staleAt, { ...recent, now: start });
   const sounding = soundingRings(rings, situation).filter(({ at }) => at < staleAt);
 
-  const cards: Card[] = [];
-  const places = new Map<string, number>();
-  const place = (card: Card) => {
-    const key = JSON.stringify(card);
-    const index = places.get(key) ?? cards.push(card) - 1;
-    places.set(key, index);
-    return index;
-  };
-  place(NONE_CARD);
+  const deck = new Deck();
 
   return {
     version: WIDGET_FILE_VERSION,
@@ -104,9 +101,9 @@ export function widgetFile(situation: Situation): WidgetFile {
       week: 'This week',
       weekdays: weekdaysFrom(1).map((day) => formatWeekday(day, 'weekdayNarrow', locale)),
     },
-    cards,
-    rings: wordRings(rings, today, situation, place),
-    mornings: morningSpans(situation, sounding, place),
+    cards: deck.cards,
+    rings: wordRings(rings, today, situation, deck),
+    mornings: morningSpans(situation, sounding, deck),
     days: daySpans(situation, { dates, rings, sounding }),
     staleFrom: wallMoment(midnight(staleDate)),
   };
