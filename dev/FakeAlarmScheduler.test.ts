@@ -289,6 +289,16 @@ describe('what a platform makes impossible', () => {
     expect(until(at('07:30')).longestSilence).toBe(14 * MINUTE);
   });
 
+  test('on older iOS a morning after an unanswered one gets its first ring and no more', async () => {
+    const { ring, until } = await bedtime('ios', [WEEKDAYS_ONLY], { olderIos: true });
+    ring.setApp('closed');
+    until(at('07:00:20'));
+    ring.swipeAway();
+    expect(until(at('07:30')).longestSilence).toBe(10 * SECOND);
+    until(at('07:00', 12));
+    expect(until(at('07:30', 12)).heard).toBe(29_600);
+  });
+
   test('after a force-stop Android is silent until the app is opened, which arms it again', async () => {
     const { ring, until, open } = await bedtime('android');
     until(at('07:01'));

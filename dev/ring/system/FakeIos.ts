@@ -26,9 +26,15 @@ interface Delivered {
   mute: boolean;
 }
 
+interface Queued {
+  alert: Alert;
+  via: keyof Access;
+  at: Instant;
+}
+
 export interface IosHeld {
-  alarms: Alert[];
-  notifications: Alert[];
+  /** Earliest first. */
+  queue: Queued[];
   /** Everything up to here has fired, as of this offset. */
   firedTo: Instant;
   offset: number;
@@ -40,8 +46,7 @@ export interface IosHeld {
 }
 
 export const NOTHING_ON_IOS: IosHeld = {
-  alarms: [],
-  notifications: [],
+  queue: [],
   firedTo: 0,
   offset: 0,
   alerting: null,
@@ -53,7 +58,6 @@ export const NOTHING_ON_IOS: IosHeld = {
 /** iOS fires what it was given and starts none of the app's code to do so. Only an intent or the user does. */
 export class FakeIos extends FakeSystem<IosHeld> {
   private triggers = new TriggerClock(this.world.offsetAt);
-  private nextFiring: Instant | undefined;
 
   get sounding(): Sounding | null {
     const { alerting, banner, player } = this.held;
@@ -83,16 +87,8 @@ export class FakeIos extends FakeSystem<IosHeld> {
   }
 
   get nextRingAt() {
-    const { alarmKit, notifications } = this.access;
-    const allowed = [
-      ...(alarmKit ? this.held.alarms : []),
-      ...(notifications ? this.held.notifications : []),
-    ];
-    const at = this.firstFiring(
-      allowed.filter(({ role }) => role === 'ring'),
-      this.world.now(),
-    );
-    return at < Infinity ? at : null;
+    const { access } = this;
+    return this.held.queue.find(({ alert, via }) => alert.role === 'ring' && access[via])?.at ?? null;
   }
 
   get readiness(): Readiness {
@@ -106,11 +102,10 @@ export class FakeIos extends FakeSystem<IosHeld> {
   }
 
   protected get dueAt() {
-    const { alarms, notifications, firedTo, alerting, banner } = this.held;
-    this.nextFiring ??= Math.min(this.firstFiring(alarms, firedTo), this.firstFiring(notifications, firedTo));
+    const { queue, alerting, banner } = this.held;
     const soundEnds =
       Math.min(alerting?.until ?? Infinity, banner?.until ?? Infinity) - this.world.monotonic();
-    return Math.min(this.nextFiring, this.world.now() + soundEnds);
+    return Math.min(queue[0]?.at ?? Infinity, this.world.now() + soundEnds);
   }
 
   private get access(): Access {
@@ -140,7 +135,7 @@ export class FakeIos extends FakeSystem<IosHeld> {
     const plan = planIos(state, access, world.offsetAt);
     if (plan.notifications.length > NOTIFICATION_LIMIT) throw new Error('iOS holds 64 notifications at most');
     if (plan.hush) held.alerting = held.banner = null;
-    this.hold(plan.alarms, plan.notifications);
+    this.hold([...this.queued(plan.alarms, 'alarmKit'), ...this.queued(plan.notifications, 'notifications')]);
     held.attending = this.running;
     this.setTimer(this.running ? plan.tickInMs : null);
     if (plan.readSleep && this.running) this.readSleep();
@@ -157,11 +152,13 @@ export class FakeIos extends FakeSystem<IosHeld> {
   timeChanged() {
     const { held, world } = this;
     const now = world.now();
+    const gained = (world.offsetAt(held.firedTo) - held.offset) * MINUTE;
+    // What a change of clock or zone jumped over is delivered late, up to a point.
+    const since = gained === 0 ? Math.min(held.firedTo, now) : now - Math.max(0, gained);
     this.triggers = new TriggerClock(world.offsetAt);
-    const gained = Math.max(0, world.offsetAt(held.firedTo) - held.offset) * MINUTE;
-    const zoneChanged = world.offsetAt(held.firedTo) !== held.offset;
-    held.firedTo = zoneChanged ? now : Math.min(held.firedTo, now);
-    this.fire(gained);
+    const firing = this.triggers.after(Math.max(since, now - LATEST_DELIVERY));
+    this.hold(held.queue.map((each) => ({ ...each, at: firing(each.alert.trigger) })));
+    this.fire();
     this.conditionsChanged();
   }
 
@@ -179,8 +176,9 @@ export class FakeIos extends FakeSystem<IosHeld> {
     handset.lastDelivery = 'dismissal';
     this.dispatch({ kind: 'dismissed' });
     if (handset.file === 'unreadable') {
+      const via = this.access.alarmKit ? 'alarmKit' : 'notifications';
       const trigger = { kind: 'instant', at: this.world.now() + REFIRE_DELAY } as const;
-      this.hold([...held.alarms, { ...swiped, role: 'refire', trigger }], held.notifications);
+      this.hold([...held.queue, ...this.queued([{ ...swiped, role: 'refire', trigger }], via)]);
     }
   }
 
@@ -204,7 +202,7 @@ export class FakeIos extends FakeSystem<IosHeld> {
 
   forget() {
     this.powerOff();
-    this.hold([], []);
+    this.hold([]);
   }
 
   protected deliverDue() {
@@ -212,51 +210,42 @@ export class FakeIos extends FakeSystem<IosHeld> {
     if (this.running) this.dispatch(TICK);
   }
 
-  /** `gained` is wall-clock time that a change of zone has just skipped. */
-  private fire(gained = 0) {
+  private fire() {
     const { held, access, world, handset } = this;
     const now = world.now();
     const monotonic = world.monotonic();
     if ((held.alerting?.until ?? Infinity) <= monotonic) held.alerting = null;
     if (held.banner && (held.banner.until ?? Infinity) <= monotonic) held.banner.until = null;
 
-    const fixed = this.triggers.after(Math.max(held.firedTo, now - LATEST_DELIVERY));
-    const local = this.triggers.after(Math.max(held.firedTo - gained, now - LATEST_DELIVERY));
-    const isDue = ({ trigger }: Alert) => (trigger.kind === 'instant' ? fixed : local)(trigger) <= now;
-    for (const alert of access.alarmKit ? held.alarms.filter(isDue) : []) {
-      // The worst that has been reported: an alarm that fires over another mutes both.
-      const mute = alert.role === 'close' || held.alerting !== null;
-      held.alerting = { alert, until: monotonic + ALARM_RINGS_FOR, mute };
+    const firing = this.triggers.after(now);
+    for (const due of held.queue) {
+      if (due.at > now) break;
+      const { alert, via } = due;
+      due.at = firing(alert.trigger);
+      if (!access[via]) continue;
       handset.lastDelivery = 'ring';
+      const mute = alert.role === 'close';
+      if (via === 'alarmKit') {
+        // The worst that has been reported: an alarm that fires over another mutes both.
+        held.alerting = { alert, until: monotonic + ALARM_RINGS_FOR, mute: mute || held.alerting !== null };
+      } else if (!handset.settings.doNotDisturb) {
+        held.banner = { alert, until: monotonic + SOUND_LENGTH, mute };
+      }
     }
-    for (const alert of access.notifications ? held.notifications.filter(isDue) : []) {
-      if (handset.settings.doNotDisturb) break;
-      held.banner = { alert, until: monotonic + SOUND_LENGTH, mute: alert.role === 'close' };
-      handset.lastDelivery = 'ring';
-    }
-    this.hold(held.alarms, held.notifications);
+    this.hold(held.queue);
   }
 
-  /** What has fired once, or is given too late, is gone. */
-  private hold(alarms: Alert[], notifications: Alert[]) {
+  private queued(alerts: Alert[], via: keyof Access): Queued[] {
+    const firing = this.triggers.after(this.world.now());
+    return alerts.map((alert) => ({ alert, via, at: firing(alert.trigger) }));
+  }
+
+  /** What has fired for the last time, or is given too late, is gone. */
+  private hold(queue: Queued[]) {
     const { held, world } = this;
     held.firedTo = world.now();
     held.offset = world.offsetAt(held.firedTo);
-    const firing = this.triggers.after(held.firedTo);
-    let first = Infinity;
-    const isAhead = ({ trigger }: Alert) => {
-      const at = firing(trigger);
-      first = Math.min(first, at);
-      return at < Infinity;
-    };
-    held.alarms = alarms.filter(isAhead);
-    held.notifications = notifications.filter(isAhead);
-    this.nextFiring = first;
-  }
-
-  private firstFiring(alerts: Alert[], after: Instant): Instant {
-    const firing = this.triggers.after(after);
-    return Math.min(...alerts.map(({ trigger }) => firing(trigger)));
+    held.queue = queue.filter(({ at }) => at < Infinity).sort((a, b) => a.at - b.at);
   }
 
   /** Audio can go on in the background but not start there, and not at all if it obeys Silent. A call stops it. */

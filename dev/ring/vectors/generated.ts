@@ -73,7 +73,7 @@ function alarmAround(today: string) {
       ringThroughSilent: fc.boolean(),
       smartWakeMinutes: sometimes(fc.constantFrom(10, 30, 45)),
     })
-    .map((fields) => sampleAlarm({ ...fields, repeatDays: fields.date ? [] : fields.repeatDays }));
+    .map((fields) => sampleAlarm({ ...fields, repeatDays: fields.date ? [] : [...fields.repeatDays] }));
 }
 
 function moveAround(today: string): fc.Arbitrary<Move> {

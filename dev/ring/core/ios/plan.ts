@@ -142,14 +142,16 @@ function refireNotifications(state: RingState, ring: Ring, refire: Refire, alarm
   const start = instantOf(state, refire.at);
   const end = instantOf(state, ring.endsAt);
   const alerts: Alert[] = [];
-  if (!alarmKit && start < end) {
+  // After a dismissal the next slot is soon enough.
+  const leads = !alarmKit && refire.cause !== 'dismissal' && start < end;
+  if (leads) {
     if (start > now) alerts.push(alertAt('refire', ring, start));
     if (start > end - REFIRE_DELAY) alerts.push(alertAt('close', ring, end));
   }
   const after = refire.cause === 'watchdog' ? start : now;
   for (let slot = Math.ceil((end - after) / REFIRE_DELAY) - 1; slot > 0; slot--) {
     const at = end - slot * REFIRE_DELAY;
-    if (alarmKit || at !== start) alerts.push(alertAt('refire', ring, at));
+    if (!leads || at !== start) alerts.push(alertAt('refire', ring, at));
   }
   return alerts;
 }
