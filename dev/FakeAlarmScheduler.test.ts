@@ -210,6 +210,13 @@ describe.each(PHONES)('on %s', (_, platform, settings) => {
     expect(ring.sounding).not.toBeNull();
     expect(until(at('07:20')).longestSilence).toBeLessThanOrEqual(2 * SECOND);
     await win();
+    // iOS lets no app set it.
+    expect(ring.settings[volume]).toBe(platform === 'ios' ? 0 : 0.8);
+
+    ring.change({ [volume]: 0 });
+    until(at('07:00:05', 12));
+    expect(ring.sounding).not.toBeNull();
+    await win();
     expect(ring.settings[volume]).toBe(0);
   });
 

@@ -13,18 +13,18 @@ export interface AndroidHeld {
   alarmAt: Instant | null;
   /** The earlier of the watchdog and the next sleep check. */
   wakeAt: Instant | null;
-  /** What the alarms' intents carry, for when the state file can't be read. */
-  carried: SystemAlarm[];
+  /** A second file of the alarms alone, for when the state file can't be read. */
+  spare: SystemAlarm[];
   service: ServiceRing | null;
   notificationShown: boolean;
-  /** The user's own level, while the ring keeps it raised. */
+  /** The user's own level when the ring started. */
   volumeToRestore: number | null;
 }
 
 export const NOTHING_ON_ANDROID: AndroidHeld = {
   alarmAt: null,
   wakeAt: null,
-  carried: [],
+  spare: [],
   service: null,
   notificationShown: false,
   volumeToRestore: null,
@@ -71,14 +71,18 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
     const { handset, held } = this;
     const permitted = this.world.granted('alarms');
     const moment = this.moment(permitted, false);
-    const state = step(this.load(moment), event, moment);
+    let state = this.load(moment);
+    if (handset.file === 'unreadable') {
+      for (const alarm of held.spare) state = step(state, { kind: 'schedule', alarm }, moment);
+    }
+    state = step(state, event, moment);
     handset.file = state;
 
     const plan = planAndroid(state, handset.settings);
     const wakeAt = Math.min(plan.watchdogAt ?? Infinity, plan.sleepCheckAt ?? Infinity);
     held.alarmAt = permitted ? plan.alarmAt : null;
     held.wakeAt = permitted && wakeAt < Infinity ? wakeAt : null;
-    held.carried = state.alarms.map(({ alarm }) => alarm);
+    held.spare = state.alarms.map(({ alarm }) => alarm);
     held.service = plan.ring;
     held.notificationShown = plan.ring !== null;
     this.keepVolume();
@@ -124,7 +128,7 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
 
   powerOff() {
     this.endProcess();
-    Object.assign(this.held, { alarmAt: null, wakeAt: null, carried: [] });
+    Object.assign(this.held, { alarmAt: null, wakeAt: null });
   }
 
   powerOn() {
@@ -133,14 +137,12 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
 
   forget() {
     this.powerOff();
+    this.held.spare = [];
     this.keepVolume();
   }
 
   protected deliverDue() {
     this.handset.lastDelivery = 'ring';
-    const { carried } = this.held;
-    if (this.handset.file === 'unreadable')
-      carried.forEach((alarm) => this.dispatch({ kind: 'schedule', alarm }));
     this.dispatch(TICK);
   }
 
@@ -156,10 +158,11 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
   private keepVolume() {
     const { handset, held } = this;
     const { alarmVolume } = handset.settings;
-    if (held.service && alarmVolume < VOLUME_FLOOR) {
+    if (held.service) {
       held.volumeToRestore ??= alarmVolume;
+      if (held.service.level === 'silent' || alarmVolume >= VOLUME_FLOOR) return;
       handset.settings = { ...handset.settings, alarmVolume: VOLUME_FLOOR };
-    } else if (!held.service && held.volumeToRestore !== null) {
+    } else if (held.volumeToRestore !== null) {
       handset.settings = { ...handset.settings, alarmVolume: held.volumeToRestore };
       held.volumeToRestore = null;
     }
