@@ -3,6 +3,7 @@ import { widgetFile } from '@/domain/widgets/widgetFile';
 
 import { damagedFiles, frozenFile } from '../modules/widgets/tests/vectors';
 import { FakeWidgets } from './FakeWidgets';
+import { DAILY, jan, phoneOn } from './sampleMorning';
 import { offsetsOf } from './system/zones';
 import { faceOf } from './widgets/faceOf';
 import { AWKWARD_LABEL } from './widgets/randomSituation';
@@ -19,7 +20,7 @@ const seven = sampleAlarm({ time: '07:00', label: 'Gym' });
 const evening = (wall, fields = {}) => sampleSituation(`2027-01-${wall}`, { alarms: [seven], ...fields });
 const ringing = afterRing(evening('07T21:00'), seven, '2027-01-08');
 
-function phoneOn(platform = 'ios') {
+function widgetsOn(platform = 'ios') {
   const phone = {
     now: 0,
     inForeground: true,
@@ -42,7 +43,7 @@ function phoneOn(platform = 'ios') {
 
 describe('the file', () => {
   test('is written only when its text changes, and survives a save', async () => {
-    const { widgets, open } = phoneOn();
+    const { widgets, open } = widgetsOn();
     await open(evening('07T21:00'));
     await open(evening('07T22:00'));
     expect(widgets.writes).toBe(1);
@@ -58,8 +59,34 @@ describe('the file', () => {
     });
   });
 
+  test('follows each edit made in the app', async () => {
+    const phone = await phoneOn(11, 'ios');
+    const seen = [];
+    const note = () => seen.push([phone.inspect().widget.nextRingAt, phone.widgets.activities().length]);
+    const id = await phone.addAlarm(DAILY);
+    note();
+    for (const edit of [
+      (app) => app.saveAlarm({ ...phone.inspect().alarms[0], time: '06:30' }),
+      (app) => app.setEnabled(id, false),
+      (app) => app.setEnabled(id, true),
+      (app) => app.skipNext(id),
+      (app) => app.eraseAll(),
+    ]) {
+      await phone.act(edit);
+      note();
+    }
+    expect(seen).toEqual([
+      [jan(11, '07:00'), 1],
+      [jan(11, '06:30'), 1],
+      [null, 0],
+      [jan(11, '06:30'), 1],
+      [jan(12, '06:30'), 0],
+      [null, 0],
+    ]);
+  });
+
   test('of version 1 still opens', async () => {
-    const { widgets } = phoneOn();
+    const { widgets } = widgetsOn();
     await widgets.publish(frozenFile());
     const entries = ['08T06:32', '08T07:00', '08T09:00'].map((wall) => widgets.entry(at(wall)));
     expect(entries.map(({ card, streak }) => `${card.state} ${streak}`)).toEqual([
@@ -71,7 +98,7 @@ describe('the file', () => {
   });
 
   test('says "Open Daywon" when it is missing, damaged or newer', async () => {
-    const { widgets } = phoneOn();
+    const { widgets } = widgetsOn();
     expect(widgets.entry(at('08T06:32')).card.title).toBe('Open Daywon');
     for (const json of damagedFiles()) {
       await widgets.publish(json);
@@ -82,7 +109,7 @@ describe('the file', () => {
 
 describe.each(['ios', 'android'])('Tonight on %s', (platform) => {
   test('follows an edit without doubling', async () => {
-    const phone = phoneOn(platform);
+    const phone = widgetsOn(platform);
     await phone.open(evening('07T21:00'));
     await phone.open(evening('07T21:01', { alarms: [{ ...seven, label: 'Run' }] }));
     expect(phone.shows()).toEqual(['7:00 AM · Run']);
@@ -93,7 +120,7 @@ describe.each(['ios', 'android'])('Tonight on %s', (platform) => {
   test.each([{ alarms: [] }, { liveActivities: false }, { silentAlarmIds: [seven.id] }])(
     'goes with %j, and comes back',
     async (fields) => {
-      const phone = phoneOn(platform);
+      const phone = widgetsOn(platform);
       await phone.open(evening('07T21:00'));
       await phone.open(evening('07T21:01', fields));
       expect(phone.shows()).toEqual([]);
@@ -103,7 +130,7 @@ describe.each(['ios', 'android'])('Tonight on %s', (platform) => {
   );
 
   test('stays dismissed for that ring only', async () => {
-    const phone = phoneOn(platform);
+    const phone = widgetsOn(platform);
     await phone.open(evening('07T21:00'));
     phone.swipe();
     await phone.open(evening('07T23:45', { alarms: [{ ...seven, label: 'Run' }] }));
@@ -115,7 +142,7 @@ describe.each(['ios', 'android'])('Tonight on %s', (platform) => {
 
 describe('on iOS', () => {
   test('Tonight, begun at 21:00, outlasts its eight hours and counts down to 07:00', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     await phone.open(evening('07T21:00'));
     expect(phone.widgets.activities(at('08T06:59'))).toMatchObject([
       { ended: true, content: { face: { countdownTo: at('08T07:00') } } },
@@ -124,20 +151,20 @@ describe('on iOS', () => {
   });
 
   test('Tonight is not begun so early that it would vanish before the alarm', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     await phone.open(evening('07T18:59'));
     expect(phone.shows()).toEqual([]);
   });
 
   test('a late visit renews Tonight, which then turns into Morning by itself', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     for (const wall of ['07T21:00', '07T22:00', '07T23:45', '07T23:50']) await phone.open(evening(wall));
     expect(phone.widgets.save().activitiesStarted).toBe(2);
     expect(phone.shows(at('08T07:00'))).toEqual(['Win your morning']);
   });
 
   test('from the background it takes down nothing that it can’t replace', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     await phone.open(evening('07T21:00'));
     phone.inForeground = false;
     await phone.open(evening('08T06:00'));
@@ -145,7 +172,7 @@ describe('on iOS', () => {
   });
 
   test('Morning replaces Tonight, counts the reps, shows the result and leaves', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     await phone.open(evening('07T21:00'));
     await phone.open(ringing);
     await phone.open(afterProgress(ringing, 4));
@@ -162,7 +189,7 @@ describe('on iOS', () => {
   });
 
   test('a dismissed Morning is brought back by neither a rep nor the result', async () => {
-    const phone = phoneOn();
+    const phone = widgetsOn();
     await phone.open(ringing);
     phone.swipe();
     await phone.open(afterProgress(ringing, 4));
@@ -173,7 +200,7 @@ describe('on iOS', () => {
 });
 
 test('on Android, Tonight comes and goes with the app closed, and Morning waits for the mission', async () => {
-  const phone = phoneOn('android');
+  const phone = widgetsOn('android');
   await phone.open(evening('07T12:00'));
   expect(
     ['07T18:59', '07T19:00', '08T07:00', '10T19:00'].map((wall) => phone.shows(at(wall)).length),

@@ -314,3 +314,48 @@ describe('widgets', () => {
     }
   });
 });
+
+describe('Pro', () => {
+  const actionsOf = (components) =>
+    components.flatMap((component) => component['intent-filter'] ?? []).flatMap(({ action }) => action.map(nameOf));
+
+  test('the lock’s pod is told whether it has Screen Time', () => {
+    const [, key] = /properties\['(.+?)'\]/.exec(app.text('modules/app-lock/ios/DaywonAppLock.podspec'));
+    const flag = (build) => JSON.parse(build.text('ios/Podfile.properties.json'))[key];
+    expect([flag(app), flag(withScreenTime)]).toEqual([undefined, 'true']);
+  });
+
+  test('the lock’s monitor has the class that its plist names, and the app’s own shield', () => {
+    const folder = path.join(withScreenTime.root, 'targets/lock-monitor');
+    const sources = filesUnder(folder, /\.swift$/).map(textOf).join('\n');
+    const { NSExtensionPrincipalClass } = withScreenTime.plist(`${folder}/Info.plist`).NSExtension;
+    expect(sources).toContain(`class ${NSExtensionPrincipalClass.split('.').at(-1)}:`);
+    for (const shared of ['enum Shield', 'struct LockFile', `"${Object.values(APP_GROUP)}"`]) {
+      expect(sources).toContain(shared);
+    }
+  });
+
+  test('the Android lock re-arms by itself, and no other app can reach it', async () => {
+    const components = await componentsOf('app-lock');
+    expect(distinct(components.map(({ $ }) => $['android:exported']))).toEqual(['false']);
+    expect(actionsOf(components).map((name) => name.split('.').at(-1))).toEqual([
+      'BOOT_COMPLETED',
+      'MY_PACKAGE_REPLACED',
+      'TIME_SET',
+      'TIMEZONE_CHANGED',
+    ]);
+    const service = components.find(({ $ }) => $['android:foregroundServiceType'] === 'specialUse');
+    expect(service.property.map(nameOf)).toEqual(['android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE']);
+  });
+
+  test('Health Connect finds the page on sleep data, before and after Android 14', async () => {
+    const [application] = (await manifestOf(`${mainOf('sleep')}/AndroidManifest.xml`)).application;
+    const [page] = application.activity;
+    const [alias] = application['activity-alias'];
+    expect(alias.$['android:targetActivity']).toBe(nameOf(page));
+    expect(actionsOf([page, alias])).toEqual([
+      'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+      'android.intent.action.VIEW_PERMISSION_USAGE',
+    ]);
+  });
+});

@@ -52,7 +52,7 @@ export function DynamicIsland({ form: resting = 'compact', ...surface }: Dynamic
         <Glyph icon={card.icon} size={20} color={widgetColors.morning} />
       )}
       {form === 'compact' && countdownTo !== undefined && (
-        <Line size={14} weight="semibold" color={widgetColors.morning}>
+        <Line ticks size={14} weight="semibold" color={widgetColors.morning}>
           {card.state === 'next' ? card.title : timerText(countdownTo - now)}
         </Line>
       )}

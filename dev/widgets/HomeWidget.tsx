@@ -50,7 +50,7 @@ export function StripWidget({ wide = false, ...props }: HomeWidgetProps) {
         <View style={layout.row}>
           {!ringing && <Line size={12}>{entry.day ?? card.detail}</Line>}
           {(ringing || wide) && (
-            <Line size={12} color={color}>
+            <Line ticks size={12} color={color}>
               {countdownText(props)}
             </Line>
           )}

@@ -30,7 +30,9 @@ export function LockWidgets(surface: SurfaceProps) {
           </Line>
         </View>
         <Line size={14}>{card.action ?? card.detail}</Line>
-        <Line size={14}>{countdownText(props) ?? entry.footer}</Line>
+        <Line ticks size={14}>
+          {countdownText(props) ?? entry.footer}
+        </Line>
       </Tap>
       <Tap name={`Circular widget. ${entry.spoken}`} onPress={open} style={[layout.centred, styles.circular]}>
         <Glyph icon={icon} size={isNext ? 14 : 26} />

@@ -18,7 +18,7 @@ const saturday = sampleAlarm({ time: '08:00', repeatDays: [6], missionType: 'squ
 
 /** One Thursday night and the ways in which Friday can go. */
 export function scenes(): Scene[] {
-  const blank = sampleSituation('2027-01-07T22:42', {
+  const blank = sampleSituation('2027-01-07T23:05', {
     alarms: [gym, saturday],
     earlierStreak: { current: 9, best: 9, lastCountedDate: '2027-01-03' },
     restDays: [{ from: '2027-01-01', days: [0] }],
@@ -36,7 +36,7 @@ export function scenes(): Scene[] {
     afterResult(ringing, result, 3 * MINUTE),
   ];
   return [
-    { name: 'Next', visits: [evening], now: evening.now - 12 * SECOND },
+    { name: 'Next', visits: [evening], now: evening.now + 37 * MINUTE - 12 * SECOND },
     { name: 'Ringing', visits: [evening], now: ringing.now + 79 * SECOND },
     {
       name: 'In the mission',

@@ -25,7 +25,7 @@ export const widgetScene = {
   width: 360,
   height: 170,
   sky: [{ color: 'night', at: 0 }, { color: 'dusk', at: 0.56 }, { color: 'dawn', at: 1 }],
-  glow: { color: 'morning', x: 312, y: 150, radius: 62 },
+  glow: { color: 'morning', x: 312, y: 160, radius: 64 },
   /** x, y and radius, clear of the words in both sizes. */
   stars: [[118, 9, 0.7], [168, 62, 0.8], [262, 8, 0.8], [300, 30, 0.6], [322, 7, 1], [351, 40, 0.9], [344, 92, 0.6], [352, 14, 0.5]],
   /** A ridge starts at the left edge and runs through cubic curves to the right one. */

@@ -19,7 +19,7 @@ export function ProgressBar({ percent }: { percent: number | undefined }) {
   if (percent === undefined) return null;
   return (
     <View style={styles.track}>
-      <View style={[styles.progress, { width: `${Math.min(100, percent)}%` }]} />
+      <View style={[styles.progress, { width: `${Math.max(0, Math.min(100, percent))}%` }]} />
     </View>
   );
 }
@@ -41,7 +41,7 @@ export function ActivityBanner({ activity, now }: ActivityProps) {
           <Line color={widgetColors.secondaryText}>{card.detail}</Line>
         </View>
         {countdownTo !== undefined && (
-          <Line size={22} weight="semibold" color={widgetColors.morning}>
+          <Line ticks size={22} weight="semibold" color={widgetColors.morning}>
             {timerText(countdownTo - now)}
           </Line>
         )}

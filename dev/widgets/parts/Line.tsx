@@ -11,6 +11,7 @@ interface LineProps {
   color?: string;
   lines?: number;
   capitals?: boolean;
+  ticks?: boolean;
 }
 
 export function Line({
@@ -20,12 +21,18 @@ export function Line({
   color = widgetColors.text,
   lines = 1,
   capitals,
+  ticks,
 }: LineProps) {
   if (children === null || children === undefined) return null;
   return (
     <Text
       numberOfLines={lines}
-      style={[styles.text, { fontSize: size, fontFamily: fonts[weight], color }, capitals && styles.capitals]}
+      style={[
+        styles.text,
+        { fontSize: size, fontFamily: fonts[weight], color },
+        capitals && styles.capitals,
+        ticks && styles.ticks,
+      ]}
     >
       {children}
     </Text>
@@ -33,6 +40,7 @@ export function Line({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, textAlign: 'left', fontVariant: ['tabular-nums'], letterSpacing: -0.2 },
+  text: { flexShrink: 1, textAlign: 'left', letterSpacing: -0.2 },
+  ticks: { fontVariant: ['tabular-nums'] },
   capitals: { textTransform: 'uppercase', letterSpacing: 0.6 },
 });

@@ -17,7 +17,7 @@ export function Notification({ activity: { content }, now }: ActivityProps) {
         <Glyph icon={card.icon} size={20} color={widgetColors.onMorning} />
       </View>
       <View style={[layout.fill, styles.words]}>
-        <Line size={12} color={widgetColors.secondaryText}>
+        <Line ticks size={12} color={widgetColors.secondaryText}>
           Daywon · {timerText(content.until - now)}
         </Line>
         <Line size={16} weight="semibold">

@@ -5,7 +5,7 @@ import type { Situation } from '../Situation';
 import { countMornings, type DatedOutcome, streakOn } from '../streaks/streak';
 import { type DayMark, type MarkedDay, weekOf } from '../streaks/week';
 import type { LocalDate } from '../time/calendar';
-import { dateAt } from '../time/wallClock';
+import { dateAt, type Instant } from '../time/wallClock';
 import { formatDay } from '../time/words';
 import { describeStreak } from './cards';
 import type { DaySpan } from './format';
