@@ -317,7 +317,9 @@ describe('widgets', () => {
 
 describe('Pro', () => {
   const actionsOf = (components) =>
-    components.flatMap((component) => component['intent-filter'] ?? []).flatMap(({ action }) => action.map(nameOf));
+    components
+      .flatMap((component) => component['intent-filter'] ?? [])
+      .flatMap(({ action }) => action.map(nameOf));
 
   test('the lock’s pod is told whether it has Screen Time', () => {
     const [, key] = /properties\['(.+?)'\]/.exec(app.text('modules/app-lock/ios/DaywonAppLock.podspec'));
@@ -327,7 +329,9 @@ describe('Pro', () => {
 
   test('the lock’s monitor has the class that its plist names, and the app’s own shield', () => {
     const folder = path.join(withScreenTime.root, 'targets/lock-monitor');
-    const sources = filesUnder(folder, /\.swift$/).map(textOf).join('\n');
+    const sources = filesUnder(folder, /\.swift$/)
+      .map(textOf)
+      .join('\n');
     const { NSExtensionPrincipalClass } = withScreenTime.plist(`${folder}/Info.plist`).NSExtension;
     expect(sources).toContain(`class ${NSExtensionPrincipalClass.split('.').at(-1)}:`);
     for (const shared of ['enum Shield', 'struct LockFile', `"${Object.values(APP_GROUP)}"`]) {

@@ -1,0 +1,41 @@
+import { PRODUCT_IDS } from '@/services/billing/productIds';
+
+import { FakePhone } from './FakePhone';
+
+const january = (dayAndTime) => `2027-01-${dayAndTime}:00-05:00`;
+
+describe.each(['ios', 'android'])('on %s, the bedtime lock', (platform) => {
+  let phone;
+  const shieldedAt = async (dayAndTime) => {
+    await phone.advanceTo(january(dayAndTime));
+    return phone.appLock.isShielded('scrollo');
+  };
+
+  beforeEach(async () => {
+    phone = new FakePhone({ now: january('10T20:00'), zone: 'America/New_York', platform });
+    phone.appLock.onPicker = (picker) => picker.confirm(['scrollo']);
+    await phone.act((actions) => actions.purchase(PRODUCT_IDS.lifetime));
+    await phone.act((actions) => actions.chooseLockedApps());
+    await phone.addAlarm({ repeatDays: [1, 2, 3, 4, 5], bedtimeLockAt: '22:30' });
+  });
+
+  it('shields only the chosen app, each night, with the app closed', async () => {
+    await phone.forceQuit();
+    expect(await shieldedAt('11T07:29')).toBe(true);
+    expect(phone.appLock.isShielded('cliptide')).toBe(false);
+    expect(await shieldedAt('11T07:30')).toBe(false);
+    expect(await shieldedAt('13T22:30')).toBe(true);
+  });
+
+  it('holds while the alarm rings, and lifts with its outcome', async () => {
+    expect(await shieldedAt('11T07:05')).toBe(true);
+    await phone.act((actions) => actions.emergencySkip());
+    expect(await shieldedAt('11T07:06')).toBe(false);
+  });
+
+  it('lifts when Pro is refunded', async () => {
+    expect(await shieldedAt('10T23:00')).toBe(true);
+    phone.billing.refund();
+    expect(await shieldedAt('10T23:01')).toBe(false);
+  });
+});
