@@ -110,7 +110,8 @@ export function countSighting(counter: Counter, { at, pose }: Pick<Sighting, 'at
     return passing ? counter : { ...counter, depth: 0, coaching: stance, rep: null };
   }
   const seen = { ...counter, inPostureAt: at };
-  if (counter.rep) return follow(seen, counter.rep, stance, at);
+  const unbroken = Math.abs(at - counter.inPostureAt) <= PATIENCE_MS.nobody;
+  if (counter.rep && unbroken) return follow(seen, counter.rep, stance, at);
   return stance.up
     ? { ...seen, coaching: 'goDown', rep: repFrom(stance, at) }
     : { ...seen, coaching: 'startAtTop' };

@@ -46,7 +46,8 @@ function standing(pose: Pose): Stance | null {
   const ofLegs = (measure: (side: Side) => number) => onBothSides(pose, ['hip', 'knee'], measure);
   const thighOf = (side: Side) => uprightness(side, 'hip', 'knee');
   const torso = torsoUprightness(pose);
-  const onFeet = torso > 0.3 && ofLegs((side) => uprightness(side, 'knee', 'ankle')) > 0.3;
+  const onFeet =
+    torso > 0.5 && [pose.left, pose.right].every((side) => uprightness(side, 'knee', 'ankle') > 0.3);
   // A lunge, a step or a raised knee leaves one thigh upright.
   const thighsTogether = Math.abs(thighOf(pose.left) - thighOf(pose.right)) < 0.6;
   if (!onFeet || !thighsTogether) return null;

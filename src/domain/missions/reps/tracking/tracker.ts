@@ -67,7 +67,7 @@ export function createTracker(): Tracker {
 function ask(tracker: Tracker, frame: Frame, model: ModelName, region: Region): ModelRun {
   'worklet';
   const crop = tracker.crops[model];
-  fillCrop(crop, frame.picture, region, frame.exposure.gain);
+  fillCrop(crop, frame.picture, region, frame.exposure);
   return { model, input: crop.values, region, frame };
 }
 
