@@ -1,11 +1,13 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
+import { deferred } from '@/components/deferred';
 import type { Clock } from '@/services/clock/Clock';
 import type { PoseCameraProps } from '@/services/pose/PoseDetector';
 
 import { actedBody, film, STAGE } from './actedBody';
-import { ActedScene } from './ActedScene';
 import type { ActedFrame, Actor } from './Actor';
+
+const ActedScene = deferred(async () => (await import('./ActedScene')).ActedScene);
 
 /** A figure at rest is filmed on the phone's clock, so that no jump in time looks like a dead camera. */
 const AT_REST_EVERY_MS = 5000;
@@ -30,7 +32,7 @@ export function ActedCamera({ actor, clock, inView, exercise, onSighting }: Acte
     let cancel: () => void;
     const rest = () => {
       cancel = clock.after(AT_REST_EVERY_MS, rest);
-      actor.play(0);
+      actor.showAfter(AT_REST_EVERY_MS);
     };
     rest();
     return () => {

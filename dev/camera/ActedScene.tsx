@@ -61,9 +61,9 @@ export function ActedScene({ body }: ActedSceneProps) {
       <G transform={`translate(${aspect / 2 - 0.45 * metre} ${floor}) scale(${metre} ${-metre})`}>
         <Rect x={-9} y={0} width={18} height={9} fill={ROOM.wall} />
         <Rect x={-9} y={-9} width={18} height={9.16} fill={ROOM.floor} />
-        <Rect x={1.12} y={0.16} width={0.07} height={0.2} fill={ROOM.furniture} />
-        <Rect x={1.05} y={0.3} width={2} height={0.2} rx={0.03} fill={ROOM.furniture} />
-        <Rect x={1.08} y={0.48} width={2} height={0.22} rx={0.09} fill={ROOM.linen} />
+        <Rect x={1.44} y={0.16} width={0.07} height={0.2} fill={ROOM.furniture} />
+        <Rect x={1.38} y={0.3} width={2} height={0.2} rx={0.03} fill={ROOM.furniture} />
+        <Rect x={1.41} y={0.48} width={2} height={0.22} rx={0.09} fill={ROOM.linen} />
         <Line x1={-0.55} y1={0.16} x2={-0.55} y2={1.4} stroke={ROOM.furniture} strokeWidth={0.03} />
         <Path d="M-0.72 1.36h0.34l-0.07 0.28h-0.2z" fill={ROOM.linen} />
         <Rect x={-0.5} y={-0.045} width={1.95} height={0.045} rx={0.02} fill={ROOM.mat} />

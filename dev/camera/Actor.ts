@@ -30,13 +30,16 @@ export class Actor {
   setAutoplay(on: boolean): void {
     this.autoplay = on;
     clearInterval(this.ticker);
-    if (on && this.show) this.ticker = setInterval(() => this.play(1), FRAME_MS);
+    if (on && this.show) this.ticker = setInterval(() => this.move(), FRAME_MS);
   }
 
-  /** Shows one more frame, that many frames further into the rep. */
-  play(frames: 0 | 1): void {
-    this.at += FRAME_MS;
-    this.frame = (this.frame + frames) % FRAMES_PER_REP;
+  private move(): void {
+    this.frame = (this.frame + 1) % FRAMES_PER_REP;
+    this.showAfter(FRAME_MS);
+  }
+
+  showAfter(ms: number): void {
+    this.at += ms;
     this.show?.({ at: this.at, phase: this.frame / FRAMES_PER_REP });
   }
 
@@ -44,7 +47,7 @@ export class Actor {
     if (!this.show) throw new Error('Open a push-up or squat mission with the acted camera first.');
     for (let rep = 0; rep < count; rep++) {
       await advance(REP_MS);
-      do this.play(1);
+      do this.move();
       while (this.frame !== 0);
     }
   }

@@ -11,9 +11,33 @@ import { useServices } from '@/hooks/useServices';
 
 import { DepthGauge } from './DepthGauge';
 import { HINTS } from './hints';
-import type { RepSession } from './repSession';
+import type { RepSession, RepState } from './repSession';
 
 const NOBODY_HINT_AFTER = 20 * SECOND;
+
+function useNobodyForLong(session: RepSession): boolean {
+  const { clock } = useServices();
+  const [long, setLong] = useState(false);
+  useEffect(() => {
+    let cancel: (() => void) | null = null;
+    const watch = ({ sighting }: RepState) => {
+      if (sighting?.pose) {
+        cancel?.();
+        cancel = null;
+        if (long) setLong(false);
+      } else if (!long && !cancel) {
+        cancel = clock.after(NOBODY_HINT_AFTER, () => setLong(true));
+      }
+    };
+    watch(session.getState());
+    const unsubscribe = session.subscribe(watch);
+    return () => {
+      unsubscribe();
+      cancel?.();
+    };
+  }, [clock, long, session]);
+  return long;
+}
 
 interface CoachProps {
   exercise: Exercise;
@@ -23,18 +47,7 @@ interface CoachProps {
 export function Coach({ exercise, session }: CoachProps) {
   const { clock, feedback } = useServices();
   const coaching = useStore(session, ({ counter }) => counter.coaching);
-  const [waitedLong, setWaitedLong] = useState(false);
-  const nobody = coaching === 'nobody';
-  const { title, advice } = HINTS[exercise][nobody && waitedLong ? 'stillNobody' : coaching];
-
-  useEffect(() => {
-    if (!nobody) return;
-    const cancel = clock.after(NOBODY_HINT_AFTER, () => setWaitedLong(true));
-    return () => {
-      cancel();
-      setWaitedLong(false);
-    };
-  }, [clock, nobody]);
+  const { title, advice } = HINTS[exercise][useNobodyForLong(session) ? 'stillNobody' : coaching];
 
   // Hints without advice change twice a rep, and would talk over the count.
   useEffect(() => {

@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { across, useGlide } from '@/components/motion';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
-import { colors, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import type { QuarterTurns } from '@/services/pose/PoseDetector';
 
 interface RepCountProps {
@@ -27,7 +27,7 @@ export function RepCount({ done, target, turns }: RepCountProps) {
       aria-valuenow={done}
       style={[styles.count, { transform: [{ rotate: `${turns * 90}deg` }] }]}
     >
-      <ProgressRing size={size} progress={done / target} fill={colors.scrim}>
+      <ProgressRing size={size} progress={done / target}>
         <Animated.View style={{ transform: [{ scale: pop }] }}>
           <Text
             preset="title"
@@ -50,5 +50,11 @@ export function RepCount({ done, target, turns }: RepCountProps) {
 }
 
 const styles = StyleSheet.create({
-  count: { alignSelf: 'center', marginTop: space.tight },
+  count: {
+    alignSelf: 'center',
+    marginTop: space.hair,
+    padding: space.hair,
+    borderRadius: radius.pill,
+    backgroundColor: 'rgba(0, 0, 0, 0.8)',
+  },
 });

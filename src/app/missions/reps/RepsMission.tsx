@@ -10,6 +10,7 @@ import { Coach } from './Coach';
 import { Lamp } from './Lamp';
 import { RepCount } from './RepCount';
 import { createRepSession } from './repSession';
+import { Shades } from './Shades';
 import { Skeleton } from './Skeleton';
 
 export function RepsMission({
@@ -46,6 +47,7 @@ export function RepsMission({
         <>
           <poseDetector.Camera exercise={exercise} onSighting={see} onFailure={onCameraFailure} />
           {lamp && <Lamp />}
+          <Shades />
           <Skeleton session={session} />
         </>
       }
