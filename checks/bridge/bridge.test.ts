@@ -59,3 +59,11 @@ describe.each(SIDES)('%s on %s', (module, folder, platform) => {
     expect(typeScriptFields(textOf(file), names).filter((field) => !known.has(field))).toEqual(unused);
   });
 });
+
+test('every Kotlin coroutine has its arrow, which ktlint would remove and Expo’s overloads need', () => {
+  const openings = filesUnder('modules', /Module\.kt$/).flatMap(
+    (file) => textOf(file).match(/Coroutine \{.*/g) ?? [],
+  );
+  expect(openings).not.toEqual([]);
+  expect(openings.filter((line) => !line.includes('->'))).toEqual([]);
+});
