@@ -1,6 +1,9 @@
+// Globals are slow to reach inside Jest, and these run millions of times a picture.
+const { floor, imul, max, min } = Math;
+
 export type Color = readonly [red: number, green: number, blue: number];
 
-export const clamp = (value: number, low = 0, high = 1): number => Math.min(high, Math.max(low, value));
+export const clamp = (value: number, low = 0, high = 1): number => min(high, max(low, value));
 
 export const lerp = (from: number, to: number, amount: number): number => from + (to - from) * amount;
 
@@ -24,15 +27,15 @@ export function ramp(from: number, to: number, value: number): number {
 
 /** A repeatable value from -1 to 1 for each pair of whole numbers. */
 export function speckle(x: number, y: number): number {
-  const mixed = Math.imul(x, 0x27d4eb2d) ^ Math.imul(y, 0x165667b1);
-  const folded = Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b);
-  return Math.imul(folded ^ (folded >>> 13), 0xc2b2ae35) / 2 ** 31;
+  const mixed = imul(x, 0x27d4eb2d) ^ imul(y, 0x165667b1);
+  const folded = imul(mixed ^ (mixed >>> 15), 0x85ebca6b);
+  return imul(folded ^ (folded >>> 13), 0xc2b2ae35) / 2 ** 31;
 }
 
 /** Smooth bumps from -1 to 1, about one unit wide. */
 export function noise(x: number, y: number): number {
-  const left = Math.floor(x);
-  const top = Math.floor(y);
+  const left = floor(x);
+  const top = floor(y);
   const across = ramp(0, 1, x - left);
   return lerp(
     lerp(speckle(left, top), speckle(left + 1, top), across),
