@@ -1,3 +1,6 @@
+const SOURCE = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = require('jest-expo/jest-preset').transform[SOURCE];
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android|\\.cache)/'],
@@ -22,7 +25,17 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
+      // Metro splits the bundle at import(), which Jest's CommonJS loader can't run.
+      transform: {
+        [SOURCE]: [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+      },
       testMatch: ['<rootDir>/**/*.test.tsx'],
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        // Its react-native entry, as Metro takes it. The CommonJS build has lost its worklets.
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     },

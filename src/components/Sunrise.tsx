@@ -8,7 +8,8 @@ import { Glow } from './Glow';
 import { across, useGlide } from './motion';
 import { scatter } from './scatter';
 
-const STARS = scatter(34);
+// Stars keep clear of where the words go, or they would read as punctuation.
+const STARS = scatter(70).filter(({ x, y }) => y < 0.1 || y > 0.8 || Math.abs(x - 0.5) > 0.34);
 
 const LOW_SKY = { colors: [colors.night, colors.dusk, colors.dawn], locations: [0, 0.62, 1] } as const;
 const FULL_SKY = { colors: [...LOW_SKY.colors, colors.morning], locations: [0, 0.52, 0.82, 1] } as const;
@@ -55,7 +56,7 @@ export function Sunrise({ ground = 0, hills = 56, sun = 132, sunAt = 0.5, low, r
             { transform: [{ translateY: across(risen, [sun * 0.7, 0]) }] },
           ]}
         >
-          <Glow size={glow} color={colors.morning} centre={0.95} />
+          <Glow size={glow} color={colors.morning} centre={low ? 0.7 : 0.95} />
           <View style={[styles.sun, { width: sun, height: sun }]} />
         </Animated.View>
         <View style={styles.hills}>

@@ -1,4 +1,4 @@
-const noise = (seed: number) => Math.abs(Math.sin(seed) * 10_000) % 1;
+const noise = (seed: number) => Math.abs(Math.sin(seed * seed) * 43_758.5) % 1;
 
 /** Points that look random and are the same every time. Each coordinate runs from 0 to 1. */
 export const scatter = (count: number) =>

@@ -19,8 +19,11 @@ export function useClockReading<Reading extends string | number | boolean | null
   read: (clock: Clock) => Reading,
 ): Reading {
   const { clock } = useServices();
-  const { foreground } = useAppState(({ foreground, clockSetting }) => ({ foreground, clockSetting }));
-  const seen = use(ScreenFocusContext) && foreground;
+  const focused = use(ScreenFocusContext);
+  // A new setting moves the start of each step, so the timer is set again.
+  const watched = useAppState(({ foreground, clockSetting }) =>
+    focused && foreground ? clockSetting : null,
+  );
 
   const subscribe = useCallback(
     (onTick: () => void) => {
@@ -31,10 +34,10 @@ export function useClockReading<Reading extends string | number | boolean | null
           onTick();
         });
       };
-      if (seen) wait();
+      if (watched) wait();
       return () => cancel();
     },
-    [clock, seen, step],
+    [clock, step, watched],
   );
   return useSyncExternalStore(subscribe, () => read(clock));
 }

@@ -8,8 +8,11 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { type AlarmDraft, NEW_ALARM } from '@/domain/alarms/alarm';
+import { withoutPastDate } from '@/domain/alarms/draftRing';
+import { useApp } from '@/hooks/AppContext';
 import { useAppState } from '@/hooks/useAppState';
 import { useAttempt } from '@/hooks/useAttempt';
+import { situationOf } from '@/store/selectors';
 
 import type { RouteProps } from '../navigation/routes';
 import { AlarmRow } from './AlarmRow';
@@ -21,11 +24,15 @@ import { Obstacles } from './Obstacles';
 import { StreakWarning } from './StreakWarning';
 
 export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>) {
+  const { services, store } = useApp();
   const { alarms, unread } = useAppState(({ alarms, unread }) => ({ alarms, unread }));
   const { attempt, refusal, clearRefusal } = useAttempt();
   const [asking, setAsking] = useState<{ id: string; question: AlarmQuestion } | null>(null);
   const askedAbout = alarms.find(({ id }) => id === asking?.id);
-  const edit = (alarm: AlarmDraft) => navigation.navigate('Editor', { alarm });
+  const edit = (alarm: AlarmDraft) =>
+    navigation.navigate('Editor', {
+      alarm: withoutPastDate(alarm, situationOf(store.getState(), services.clock)),
+    });
 
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {

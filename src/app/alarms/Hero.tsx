@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Sunrise } from '@/components/Sunrise';
 import { Text } from '@/components/Text';
@@ -20,7 +21,7 @@ export function Hero({ attempt }: HeroProps) {
   return (
     <View style={styles.hero}>
       <View style={styles.sky}>
-        <Sunrise low sun={54} sunAt={0.82} hills={18} />
+        <Sunrise low sun={50} sunAt={0.84} hills={16} />
         <View style={styles.top}>
           <Text preset="section" color={colors.softText} maxScale={1.2}>
             Next alarm
@@ -36,11 +37,12 @@ export function Hero({ attempt }: HeroProps) {
 
 function Countdown() {
   const situation = useSituation();
+  const { width } = useSafeAreaFrame();
   const next = nextRing(situation);
   const wait = next ? describeWait(next.at, situation.now) : 'None set';
   return (
     <View accessible role="timer" style={styles.countdown}>
-      <Text preset="hero" size={wait.length > 15 ? 32 : 36} maxScale={1}>
+      <Text preset="hero" size={Math.min(35, width / 10.8)} maxScale={1}>
         {wait}
       </Text>
       <Text size={15} maxScale={1.5}>
@@ -54,7 +56,7 @@ function Countdown() {
 
 const styles = StyleSheet.create({
   hero: { borderRadius: radius.hero, backgroundColor: colors.nearHill, overflow: 'hidden' },
-  sky: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: 40 },
+  sky: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: 42 },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   countdown: { gap: 2 },
 });

@@ -21,7 +21,7 @@ export function NoAlarms() {
         No alarms yet
       </Text>
       <Text color={colors.secondaryText} maxScale={1.4} centered style={styles.pitch}>
-        Pick a time and a mission tonight. In the morning, only the mission stops the ring.
+        Pick a time and a mission.{'\n'}Only the mission stops the ring.
       </Text>
       {hasStreak && <StreakChip />}
     </View>

@@ -45,7 +45,7 @@ export function StreakWarning({ attempt, onSetAlarm }: StreakWarningProps) {
     <Banner
       icon="flame"
       title={`No alarm ${day}`}
-      message={`Your ${streak}-day streak ends if ${day} has no morning.`}
+      message={`That would end your ${streak}-day streak.`}
       actions={actions}
     />
   );

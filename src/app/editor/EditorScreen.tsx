@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -32,6 +32,7 @@ import { TimeWheel } from './TimeWheel';
 import { useBedtimeLockSetup } from './useBedtimeLockSetup';
 import { useDraft } from './useDraft';
 import { useProChoice } from './useProChoice';
+import { useReveal } from './useReveal';
 
 const PICKERS = { date: DateSheet, sound: SoundSheet, smartWake: SmartWakeSheet, lockTime: LockTimeSheet };
 
@@ -43,8 +44,7 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
   const { attempt, busy, refusal, clearRefusal } = useAttempt();
   const setUpLock = useBedtimeLockSetup();
   const [sheet, setSheet] = useState<keyof typeof PICKERS | 'delete' | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const formRef = useRef<View>(null);
+  const { scrollRef, formRef, reveal } = useReveal();
 
   const onChange: typeof changeDraft = (change) => {
     clearRefusal();
@@ -67,7 +67,7 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
   const save = () => attempt(() => saveAlarm({ ...draft, enabled: true }).then(finish));
 
   const refusalOf = (...fields: RefusedField[]) =>
-    refusal?.field && fields.includes(refusal.field) && <RefusalNote {...{ refusal, formRef, scrollRef }} />;
+    refusal?.field && fields.includes(refusal.field) && <RefusalNote refusal={refusal} reveal={reveal} />;
 
   function drawSheet() {
     const close = () => setSheet(null);
@@ -122,7 +122,7 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
         sheet={drawSheet()}
       >
         <View ref={formRef} collapsable={false} style={styles.form}>
-          <View>
+          <View style={styles.time}>
             <TimeWheel time={draft.time} onChange={(time) => onChange({ time })} />
             <NextRingLine draft={draft} />
           </View>
@@ -132,7 +132,9 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
           <MissionField {...field} kept={alarm.missionType} onChoosePro={choosePro} />
           {refusalOf('mission')}
           <RowGroup>
-            <LabelField {...field}>{refusalOf('label')}</LabelField>
+            <LabelField {...field} reveal={reveal}>
+              {refusalOf('label')}
+            </LabelField>
             <Row title="Sound" value={soundFor(draft.sound).name} onPress={() => setSheet('sound')} />
             <SilentField {...field} />
             <SmartWakeField
@@ -159,5 +161,6 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  time: { gap: space.hair },
   form: { gap: space.gap, marginTop: -space.hair },
 });

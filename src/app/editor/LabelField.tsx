@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { useDisplay } from '@/components/display';
 import { Text } from '@/components/Text';
@@ -9,19 +9,27 @@ import { LABEL_LIMIT } from '@/domain/alarms/alarm';
 
 import { RowNotes } from './RowNotes';
 import type { FieldProps } from './useDraft';
+import type { Reveal } from './useReveal';
 
 const COUNT_FROM = LABEL_LIMIT - 10;
 
 interface LabelFieldProps extends FieldProps {
+  reveal: Reveal;
   children: ReactNode;
 }
 
-export function LabelField({ draft, onChange, children }: LabelFieldProps) {
+export function LabelField({ draft, onChange, reveal, children }: LabelFieldProps) {
   const fontSize = 16 * Math.min(useDisplay().fontScale, 1.5);
   const { length } = [...draft.label];
+  const row = useRef<View>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => reveal(row.current, space.target));
+    return () => subscription.remove();
+  }, [reveal]);
+
   return (
     <>
-      <View style={styles.row}>
+      <View ref={row} collapsable={false} style={styles.row}>
         <Text aria-hidden maxScale={1.7}>
           Label
         </Text>

@@ -91,7 +91,7 @@ export function SmartWakeSheet({
               {minutes} min
             </Text>
             <Text preset="secondary" maxScale={1.4} centered>
-              at most before {setTime}
+              window before {setTime}
             </Text>
           </View>
           <IconButton

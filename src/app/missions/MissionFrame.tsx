@@ -11,17 +11,16 @@ import { SECOND } from '@/domain/time/units';
 import { formatStopwatch } from '@/domain/time/words';
 import { useTimeLeft } from '@/hooks/useNow';
 
-import type { RingLevel } from './MissionProps';
-
 const SOUND_LINES = {
   full: { icon: 'volume-high', text: 'Progress turns the sound down' },
   quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND} s. Keep going` },
-  silent: { icon: 'volume-mute', text: 'Sound is off while you stay here' },
+  untilPhoto: { icon: 'volume-high', text: 'A photo of the sky stops the sound' },
+  silent: { icon: 'volume-mute', text: 'The sound is off for now' },
 } as const;
 
-interface Surroundings {
+export interface Surroundings {
   /** Null in Try mission, where nothing rings. */
-  sound: RingLevel | null;
+  sound: keyof typeof SOUND_LINES | null;
   onBack?: () => void;
   /** Set once hard math is on offer. */
   onWayOut: (() => void) | null;
@@ -43,13 +42,14 @@ export function MissionFrame({ title, footer, ...screen }: MissionFrameProps) {
       header={<Header title={title} onBack={onBack} right={<TimeLeft />} />}
       footer={
         <>
+          {/* On top, so that it never appears under a finger that is tapping the mission's own controls. */}
+          {onWayOut && <Button title="Do hard math instead" variant="secondary" onPress={onWayOut} />}
           {sound && (
             <View style={styles.sound}>
               <Chip {...SOUND_LINES[sound]} color={colors.softText} maxScale={1} />
             </View>
           )}
           {footer}
-          {onWayOut && <Button title="Do hard math instead" variant="secondary" onPress={onWayOut} />}
         </>
       }
     />

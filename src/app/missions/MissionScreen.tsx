@@ -9,7 +9,7 @@ import { useActions } from '@/hooks/useActions';
 
 import { MathMission } from './math/MathMission';
 import { MeditationMission } from './meditation/MeditationMission';
-import { MissionFrame, SurroundingsContext } from './MissionFrame';
+import { MissionFrame, type Surroundings, SurroundingsContext } from './MissionFrame';
 import type { MissionProps } from './MissionProps';
 import { RepsMission } from './reps/RepsMission';
 import { SkyMission } from './sky/SkyMission';
@@ -44,11 +44,12 @@ export function MissionScreen({ run, onBack }: MissionScreenProps) {
     if (ring === 'silent') onProgress(run.done, 'full');
     onBack();
   }
+  const sound = MISSIONS[mission.missionType].unit === 'photo' ? 'untilPhoto' : ring;
   const surroundings = {
-    sound: rings ? ring : null,
+    sound: rings ? sound : null,
     onBack: rings ? backToRinging : leaveRehearsal,
     onWayOut: offered ? () => fallBack('wayOut') : null,
-  };
+  } satisfies Surroundings;
   useBackButton(surroundings.onBack);
 
   const Mission = MISSION_SCREENS[mission.missionType];

@@ -14,10 +14,16 @@ import { useDisplay } from '@/components/display';
 import { colors } from '@/constants/theme';
 import { NEW_ALARM } from '@/domain/alarms/alarm';
 import type { LinkTarget } from '@/domain/widgets/links';
+import { useAppState } from '@/hooks/useAppState';
 import { ScreenFocusContext } from '@/hooks/useNow';
 
 import { AlarmsScreen } from '../alarms/AlarmsScreen';
 import { EditorScreen } from '../editor/EditorScreen';
+import { LegalScreen } from '../legal/LegalScreen';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { StatsScreen } from '../stats/StatsScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -36,6 +42,7 @@ export function Navigator({ routes, onRoutesChange, link, onLinkFollowed }: Navi
   const navigation = useNavigationContainerRef<Routes>();
   const { reduceMotion } = useDisplay();
   const [ready, setReady] = useState(false);
+  const onboarding = useAppState(({ preferences, unread }) => !preferences.onboarded && !unread);
   const fromBelow = { animation: reduceMotion ? 'fade' : 'slide_from_bottom' } as const;
 
   useEffect(() => {
@@ -61,8 +68,18 @@ export function Navigator({ routes, onRoutesChange, link, onLinkFollowed }: Navi
           screenOptions={{ headerShown: false, animation: reduceMotion ? 'fade' : 'default' }}
           screenLayout={({ children }) => <Focus>{children}</Focus>}
         >
-          <Stack.Screen name="Alarms" component={AlarmsScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} options={fromBelow} />
+          {onboarding ? (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          ) : (
+            <>
+              <Stack.Screen name="Alarms" component={AlarmsScreen} />
+              <Stack.Screen name="Editor" component={EditorScreen} options={fromBelow} />
+              <Stack.Screen name="Stats" component={StatsScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Paywall" component={PaywallScreen} options={fromBelow} />
+              <Stack.Screen name="Legal" component={LegalScreen} />
+            </>
+          )}
         </Stack.Navigator>
       </NavigationContainer>
     </GestureHandlerRootView>

@@ -25,7 +25,7 @@ export function Confetti() {
               backgroundColor: INKS[index % INKS.length],
               opacity: across(fallen, [1, 1, 1, 1, 1, 1, 1, 0]),
               transform: [
-                { translateY: across(fallen, [-20 - z * 140, 120 + y * 340]) },
+                { translateY: across(fallen, [-20 - z * 140, 30 + y * 230]) },
                 { translateX: across(fallen, [0, (z - 0.5) * 50, (y - 0.5) * 40]) },
                 { rotate: across(fallen, [`${y * 180}deg`, `${(z - 0.5) * 1400}deg`]) },
               ],

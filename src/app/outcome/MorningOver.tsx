@@ -32,7 +32,7 @@ export function MorningOver({ verdict, onDone }: VerdictProps) {
       summary={
         skipped
           ? `Your ${alarm} counts as neither a win nor a loss.`
-          : `The mission for your ${alarm} wasn’t finished in time. The next morning is a fresh start.`
+          : `The mission for your ${alarm} wasn’t finished in time. It happens.`
       }
       button={<Button title="Continue" onPress={onDone} />}
     >

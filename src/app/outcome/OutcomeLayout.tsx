@@ -45,7 +45,7 @@ export function OutcomeLayout({
       }
       footer={button}
     >
-      <View style={styles.spacer} />
+      <View style={[styles.spacer, { maxHeight: height * 0.16 }]} />
       <View style={styles.headline}>
         <Animated.View
           style={{
@@ -61,7 +61,7 @@ export function OutcomeLayout({
         <Text role="heading" preset="hero" size={36} maxScale={1} centered>
           {title}
         </Text>
-        <Text color={colors.softText} maxScale={1.4} centered>
+        <Text color={colors.softText} maxScale={1.4} centered style={styles.summary}>
           {summary}
         </Text>
       </View>
@@ -73,6 +73,7 @@ export function OutcomeLayout({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  summary: { maxWidth: 320 },
   spacer: { flex: 1 },
   headline: { alignItems: 'center', gap: space.tight, marginBottom: space.margin },
 });

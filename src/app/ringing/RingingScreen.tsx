@@ -70,7 +70,13 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
     <Screen
       backdrop={
         <View testID="ringing-sky" onLayout={() => setShown(true)} style={styles.night}>
-          {shown && <Sunrise rising sun={height * 0.16} ground={bottom + (secondButton ? 128 : 84)} />}
+          {shown && (
+            <Sunrise
+              rising
+              sun={height * 0.16}
+              ground={Math.max(bottom, space.gap) + (secondButton ? 132 : 80)}
+            />
+          )}
         </View>
       }
       contentStyle={styles.content}

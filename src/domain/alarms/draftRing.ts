@@ -24,3 +24,7 @@ export function draftRing(draft: AlarmDraft, outlook: Outlook): Occurrence | nul
   };
   return ringsOf(alarm, outlook).next().value ?? null;
 }
+
+/** A one-off that is over opens in the editor on its time's next occurrence. */
+export const withoutPastDate = (draft: AlarmDraft, outlook: Outlook): AlarmDraft =>
+  draftRing(draft, outlook) ? draft : { ...draft, date: undefined };

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { BackHandler } from 'react-native';
+
+import { renderDaywon } from '../../dev/renderDaywon';
+
+const heading = (name) => screen.getByRole('heading', { name });
+const showRinging = () => fireEvent(screen.getByTestId('ringing-sky'), 'layout');
+const crash = () => {
+  throw new Error('Planted crash');
+};
+
+const links = fc.oneof(
+  fc.string(),
+  fc.webUrl(),
+  fc
+    .tuple(
+      fc.constantFrom('alarms', 'new', 'mission', 'delete', ''),
+      fc.constantFrom('/', '?enabled=false&'),
+      fc.string(),
+    )
+    .map((parts) => `daywon://${parts.join('')}`),
+);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a link never changes an alarm, and any unknown one opens Alarms', async () => {
+  const { phone } = await renderDaywon();
+  await phone.addAlarm();
+  const { alarms } = phone.inspect();
+  await fc.assert(
+    fc.asyncProperty(links.filter(Boolean), async (link) => {
+      await phone.openApp('daywon://new');
+      expect(heading('New alarm')).toBeOnTheScreen();
+      await phone.openApp(link);
+      expect(heading('Alarms')).toBeOnTheScreen();
+      expect(phone.inspect().alarms).toEqual(alarms);
+    }),
+    { seed: 11, numRuns: 15, examples: [['daywon://alarms'], ['daywon://mission']] },
+  );
+});
+
+test('a link that launches the app is followed', async () => {
+  const { phone, ring } = await renderDaywon();
+  await phone.forceQuit();
+  await phone.openApp('daywon://new');
+  expect(heading('New alarm')).toBeOnTheScreen();
+
+  await ring();
+  await phone.forceQuit();
+  await phone.openApp('daywon://mission');
+  expect(heading('Push-ups')).toBeOnTheScreen();
+});
+
+test('neither the back button nor a link leaves a pending morning', async () => {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  const { phone, press, ring } = await renderDaywon({ platform: 'android' });
+  await ring();
+  await press(/^Start mission/);
+
+  for (const _ of ['from the mission', 'from Ringing']) {
+    expect([...handlers].reverse().some((handler) => handler())).toBe(true);
+    await phone.settle();
+    expect(screen.getByText('Start mission')).toBeOnTheScreen();
+  }
+  for (const link of ['daywon://alarms', 'daywon://new']) await phone.openApp(link);
+  expect(screen.getAllByRole('button', { includeHiddenElements: true })).toHaveLength(1);
+  expect(phone.inspect()).toMatchObject({ sounding: true, mornings: [{ outcome: 'pending' }] });
+});
+
+test('Ringing warms the pose model up, but only once it is on screen', async () => {
+  const warmUp = jest.fn();
+  const { ring } = await renderDaywon({}, { poseDetector: { warmUp } });
+  await ring();
+  expect(warmUp).not.toHaveBeenCalled();
+  showRinging();
+  expect(warmUp).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Ringing', showRinging],
+  ['the mission', ({ press }) => press(/^Start mission/)],
+])('a crash in %s leaves the ring alive, and easy math wins the morning', async (_, reachCrash) => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderDaywon({}, { poseDetector: { Camera: crash, warmUp: crash } });
+  await app.ring();
+  await reachCrash(app);
+  await app.phone.settle();
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+  expect(app.phone.inspect()).toMatchObject({ sounding: true, mornings: [{ outcome: 'pending' }] });
+  await app.solve(3);
+  expect(heading('Morning won')).toBeOnTheScreen();
+});
+
+test('an alarm that joins leaves the mission open, and the win says that it settled both', async () => {
+  const { phone, press, ring, solve } = await renderDaywon({ permissions: { camera: 'denied' } });
+  await phone.addAlarm({ time: '07:05' });
+  await ring({ time: '07:00' });
+  await press(/^Start mission/);
+  await solve(2);
+  await phone.advanceBy(6 * 60_000, 0);
+  await solve();
+  expect(screen.getByText('Both alarms were won with one mission.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 day streak, was 0')).toBeOnTheScreen();
+});
+
+test('an emergency skip asks first, and is disabled at "0 left"', async () => {
+  const { phone, buyPro, press, ring } = await renderDaywon();
+  await buyPro();
+  for (const left of [3, 2, 1]) {
+    await ring();
+    await press(`Emergency skip · ${left} left`);
+    expect(phone.inspect().sounding).toBe(true);
+    expect(screen.queryByRole('button', { name: /^Start mission/ })).toBeNull();
+    await press('Skip this morning');
+    expect(heading('Morning skipped')).toBeOnTheScreen();
+  }
+  await ring();
+  expect(screen.getByRole('button', { name: 'Emergency skip · 0 left' })).toBeDisabled();
+});
+
+test('a test alarm rings for real and leaves no history', async () => {
+  const { phone, press, solve } = await renderDaywon({ permissions: { camera: 'denied' } });
+  await phone.addAlarm();
+  await press('Test alarm');
+  await phone.advanceBy(10_000);
+  expect(phone.inspect().sounding).toBe(true);
+  await press(/^Start mission/);
+  await solve(3);
+  expect(phone.inspect()).toMatchObject({ sounding: false, mornings: [] });
+  await press('Done');
+  expect(heading('Alarms')).toBeOnTheScreen();
+});

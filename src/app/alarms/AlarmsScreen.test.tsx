@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderDaywon } from '../../../dev/renderDaywon';
+
+const WEEKDAYS = { repeatDays: [1, 2, 3, 4, 5] };
+
+async function afterAWin(now) {
+  const app = await renderDaywon({ now });
+  await app.ring(WEEKDAYS);
+  await app.phone.act((actions) => actions.finishMission());
+  await app.press('Start the day');
+  return app;
+}
+
+test('the countdown ticks once a minute, follows the clock and the zone, and rests out of sight', async () => {
+  const { phone, press } = await renderDaywon();
+  await phone.addAlarm(WEEKDAYS);
+  expect(screen.getByText('in 1 h')).toBeOnTheScreen();
+  expect(phone.app.timers.msUntilDue()).toBe(60_000);
+  await phone.advanceBy(60_000);
+  expect(screen.getByText('in 59 min')).toBeOnTheScreen();
+  await phone.setZone('America/Chicago');
+  expect(screen.getByText('in 1 h 59 min')).toBeOnTheScreen();
+  await phone.setClock('2027-01-11T06:58:50-06:00');
+  expect(screen.getByText('in 2 min')).toBeOnTheScreen();
+  await phone.advanceBy(40_000);
+  expect(screen.getByText('in under a minute')).toBeOnTheScreen();
+
+  const whileShown = phone.app.timers.waiting;
+  await press('Add alarm');
+  expect(phone.app.timers.waiting).toBeLessThan(whileShown);
+  await phone.leaveApp();
+  expect(phone.app.timers.waiting).toBe(0);
+});
+
+test('says what stands in the way of a ring, and links to its fix', async () => {
+  const { phone, press } = await renderDaywon({ platform: 'android' });
+  await phone.addAlarm();
+  expect(screen.getByText('Ready to ring')).toBeOnTheScreen();
+
+  phone.scheduler.onOpenFix = jest.fn();
+  await phone.setPermission('alarms', false);
+  expect(screen.queryByText('Ready to ring')).toBeNull();
+  await press(/^Alarms aren’t allowed/);
+  expect(phone.scheduler.onOpenFix).toHaveBeenCalledWith('alarmPermission');
+});
+
+test('a failure to arm is shown until a retry works', async () => {
+  const { phone, press } = await renderDaywon();
+  phone.scheduler.failNext('schedule', { times: Infinity });
+  await phone.addAlarm();
+  expect(screen.getByText('Your 7:00 AM alarm may not ring.')).toBeOnTheScreen();
+  phone.scheduler.failNext('schedule', { times: 0 });
+  await press('Try again');
+  expect(screen.getByText('Ready to ring')).toBeOnTheScreen();
+});
+
+test('a failed read never looks like an empty list', async () => {
+  const { phone } = await renderDaywon();
+  await phone.forceQuit();
+  phone.storage.failReads = true;
+  await phone.openApp();
+  expect(screen.getByText(/couldn’t be read/)).toBeOnTheScreen();
+  expect(screen.queryByText('No alarms yet')).toBeNull();
+});
+
+test('switching on an alarm that clashes is refused on its row', async () => {
+  const { phone, press } = await renderDaywon();
+  await phone.addAlarm({ ...WEEKDAYS, label: 'Work' });
+  await phone.addAlarm({ ...WEEKDAYS, label: 'Gym', enabled: false });
+  await press(/Gym/, 'switch');
+  expect(screen.getByRole('switch', { name: /Gym/ })).not.toBeChecked();
+  expect(screen.getByText(/“Work” already rings on Monday/)).toBeOnTheScreen();
+});
+
+test('Skip next warns when it would end a streak, and can be undone', async () => {
+  const { phone, press } = await afterAWin('2027-01-11T06:00:00-05:00');
+  await press(/^More for/);
+  await press(/^Skip next/);
+  expect(screen.getByText('This would end your 1-day streak')).toBeOnTheScreen();
+  await press('Skip anyway');
+  expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-01-13T07:00-05:00'));
+  await press(/^Undo skip/);
+  expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-01-12T07:00-05:00'));
+});
+
+test('a streak with no alarm tomorrow is warned about, and a rest day keeps it', async () => {
+  const { phone, press } = await afterAWin('2027-01-15T06:00:00-05:00');
+  await press('Make Saturday a rest day');
+  expect(screen.queryByText('No alarm tomorrow')).toBeNull();
+
+  await phone.advanceTo('2027-01-16T00:00:00-05:00', 0);
+  await press('Set an alarm');
+  await press('Save');
+  expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-01-17T07:00-05:00'));
+  expect(screen.getByLabelText('Streak: 1 day')).toBeOnTheScreen();
+});
+
+test('after a lapse it says beforehand that a Pro mission is now push-ups', async () => {
+  const { phone, buyPro } = await renderDaywon();
+  await buyPro();
+  await phone.addAlarm({ missionType: 'sky' });
+  phone.billing.refund();
+  await phone.settle();
+  expect(screen.getByText('Daywon Pro has ended')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^7:00 AM, 10 push-ups/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderDaywon } from '../../../dev/renderDaywon';
+
+const WAY_OUT = 'Do hard math instead';
+
+async function start(app, missionType) {
+  if (missionType === 'sky') await app.buyPro();
+  await app.ring({ missionType });
+  await app.press(/^Start mission/);
+  return app;
+}
+
+describe.each(['pushups', 'squats', 'sky'])('%s', (missionType) => {
+  test('with no frames for 20 s, three easy sums win the morning', async () => {
+    const app = await renderDaywon();
+    app.camera.select({ kind: 'noFrames' });
+    app.skyClassifier.setCamera('noFrames');
+    const { phone, solve } = await start(app, missionType);
+    await phone.advanceBy(19_000, 0);
+    expect(screen.queryByText(/math today/)).toBeNull();
+    await phone.advanceBy(1000);
+    expect(screen.getByText(/^The camera isn’t working/)).toBeOnTheScreen();
+    await solve(3);
+    expect(phone.inspect().mornings).toMatchObject([
+      { outcome: 'won', missionType: 'math', plannedMissionType: missionType },
+    ]);
+  });
+
+  test('a denied camera gives easy math, and a banner that opens Settings', async () => {
+    const { phone, press } = await start(
+      await renderDaywon({ permissions: { camera: 'denied' } }),
+      missionType,
+    );
+    phone.permissions.onOpenSettings = jest.fn();
+    expect(screen.getByText('Problem 1 of 3')).toBeOnTheScreen();
+    await press(/^The camera is off/);
+    expect(phone.permissions.onOpenSettings).toHaveBeenCalledWith('camera');
+  });
+});
+
+test.each([
+  [true, 'Push-ups'],
+  [false, 'Problem 1 of 3'],
+])(
+  'a camera that was never asked for is asked for, and the answer %s leads to %s',
+  async (allowed, title) => {
+    const app = await renderDaywon({ permissions: { camera: 'undetermined' } });
+    app.phone.permissions.onPrompt = () => allowed;
+    await start(app, 'pushups');
+    expect(app.phone.permissions.prompted).toEqual(['camera']);
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  },
+);
+
+test('time away from the app is not taken for a broken camera', async () => {
+  const { phone } = await start(await renderDaywon(), 'pushups');
+  await phone.leaveApp();
+  await phone.advanceBy(5 * 60_000);
+  await phone.openApp();
+  await phone.advanceBy(25_000);
+  expect(screen.getByRole('heading', { name: 'Push-ups' })).toBeOnTheScreen();
+  expect(screen.queryByText(WAY_OUT)).toBeNull();
+});
+
+test('two minutes without a rep offer hard math', async () => {
+  const { phone, press } = await start(await renderDaywon(), 'pushups');
+  await phone.advanceBy(119_000);
+  expect(screen.queryByText(WAY_OUT)).toBeNull();
+  await phone.advanceBy(1000);
+  await press(WAY_OUT);
+  expect(screen.getByText('Problem 1 of 8')).toBeOnTheScreen();
+});
+
+test('the sky’s way out takes three failed photos as well', async () => {
+  const { phone, press, skyClassifier } = await start(await renderDaywon(), 'sky');
+  skyClassifier.script(0.05, 0.05, 0.05);
+  await press('Take photo');
+  await press('Take photo');
+  await phone.advanceBy(120_000, 0);
+  expect(screen.queryByText(WAY_OUT)).toBeNull();
+  await press('Take photo');
+  expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
+});
+
+test('with a screen reader the way out is there at once', async () => {
+  const app = await renderDaywon();
+  app.phone.device.change({ screenReader: true });
+  await start(app, 'pushups');
+  expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
+});
