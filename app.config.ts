@@ -63,7 +63,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 180, backgroundColor: NIGHT }],
     [
       'expo-camera',

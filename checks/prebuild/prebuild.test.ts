@@ -185,6 +185,11 @@ describe('iOS', () => {
       expect(project(app)).toContain(`${id}.wav in Resources`);
   });
 
+  test('uses scenes, which iOS 27 requires, so a launch for Stop starts no JavaScript', () => {
+    expect(app.plist('ios/Daywon/Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+    expect(app.text('ios/Daywon/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
   test('has the bedtime lock’s entitlement and monitor only when asked', () => {
     expect(project(app)).not.toContain('LockMonitor');
     expect(project(withScreenTime)).toContain('LockMonitor.appex');
