@@ -1,4 +1,4 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getInitialURL, getLinkingURL } from 'expo-linking';
 import { AppState } from 'react-native';
 
 import type { Lifecycle } from './Lifecycle';
@@ -8,7 +8,14 @@ const isForeground = () => AppState.currentState !== 'background';
 
 export const phoneLifecycle: Lifecycle = {
   isForeground,
-  launchLink: getInitialURL,
+
+  // From cold, iOS's Start mission opens its link after the launch and before anything listens. Only Expo keeps it.
+  async launchLink() {
+    const launchedWith = await getInitialURL();
+    const unheard = getLinkingURL();
+    clearInitialURL();
+    return unheard ?? launchedWith;
+  },
 
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -18,7 +25,10 @@ export const phoneLifecycle: Lifecycle = {
   },
 
   onLink(listener) {
-    const subscription = addEventListener('url', ({ url }) => listener(url));
+    const subscription = addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      listener(url);
+    });
     return () => subscription.remove();
   },
 };
