@@ -26,6 +26,9 @@ const uriOf = (name: string) =>
 // By default a player that finishes deactivates iOS's audio session, which would silence the ring too.
 const playerFor = (name: string) => createAudioPlayer({ uri: uriOf(name) }, { keepAudioSessionActive: true });
 
+// On iOS `play` throws while a call or a system alarm has the audio session.
+const goUnheard = () => undefined;
+
 const cuePlayers: Partial<Record<Cue, AudioPlayer>> = {};
 
 export const phoneFeedback: Feedback = {
@@ -33,16 +36,24 @@ export const phoneFeedback: Feedback = {
     void HAPTICS[cue]();
     if (cue !== 'rep' && cue !== 'won') return;
     const player = (cuePlayers[cue] ??= playerFor(cue));
-    void player.seekTo(0).then(() => player.play());
+    player
+      .seekTo(0)
+      .then(() => player.play())
+      .catch(goUnheard);
   },
 
   announce: (text) => AccessibilityInfo.announceForAccessibility(text),
 
   preview(sound) {
-    void setAudioModeAsync({ playsInSilentMode: true });
     const player = playerFor(sound);
-    player.play();
+    let stopped = false;
+    setAudioModeAsync({ playsInSilentMode: true })
+      .then(() => {
+        if (!stopped) player.play();
+      })
+      .catch(goUnheard);
     return () => {
+      stopped = true;
       player.pause();
       player.release();
     };
