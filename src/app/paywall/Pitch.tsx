@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/theme';
+import { SKIP_LIMIT } from '@/domain/pro/skips';
+import { useServices } from '@/hooks/useServices';
+
+import { type Benefit, Benefits } from './Benefits';
+
+const BEDTIME_LOCK: Benefit = { icon: 'moon', title: 'Bedtime lock on distracting apps' };
+
+const BENEFITS: Benefit[] = [
+  { icon: 'partly-sunny', title: 'Sky, math and meditation missions' },
+  { icon: 'play-skip-forward', title: `${SKIP_LIMIT} emergency skips a month` },
+  { icon: 'stats-chart', title: 'Full history and achievements' },
+  BEDTIME_LOCK,
+  {
+    icon: 'pulse',
+    title: 'Smart Wake, when sleep data allows',
+    caveat: 'Phones often can’t supply sleep data in time. Then your alarm rings at its set time.',
+  },
+];
+
+export function Pitch() {
+  const { appLock } = useServices();
+  return (
+    <View style={styles.pitch}>
+      <Text role="heading" preset="hero">
+        Daywon{' '}
+        <Text preset="hero" color={colors.gold}>
+          Pro
+        </Text>
+      </Text>
+      <Benefits benefits={BENEFITS.filter((benefit) => appLock.available || benefit !== BEDTIME_LOCK)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { gap: space.gap, marginBottom: space.hair },
+});

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLargeText } from '@/components/display';
+import { Icon } from '@/components/Icon';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, radius, space } from '@/constants/theme';
+import { type Standing, standings } from '@/domain/stats/standings';
+import { useAppState } from '@/hooks/useAppState';
+import { tallyOf } from '@/store/selectors';
+
+import { Medal } from './Medal';
+import { formatCount } from './statWords';
+
+interface AchievementsProps {
+  onOpen: (standing: Standing) => void;
+}
+
+export function Achievements({ onOpen }: AchievementsProps) {
+  const cell = useLargeText() ? styles.half : styles.third;
+  const { achievements, entitlement, ...history } = useAppState(
+    ({ achievements, earlier, entitlement, mornings, preferences }) => ({
+      achievements,
+      earlier,
+      entitlement,
+      mornings,
+      preferences,
+    }),
+  );
+  const all = standings(achievements, tallyOf(history), entitlement.isPro);
+
+  return (
+    <Section
+      title="Achievements"
+      aside={`${all.filter(({ unlockedAt }) => unlockedAt).length} of ${all.length}`}
+    >
+      <View style={styles.grid}>
+        {all.map((standing) => {
+          const { rules, reached, unlockedAt, needsPro } = standing;
+          const progress = unlockedAt ? 'Unlocked' : `${formatCount(reached)} / ${formatCount(rules.goal)}`;
+          return (
+            <View key={rules.key} style={cell}>
+              <Touchable
+                aria-label={`${rules.title}, ${progress.replace('/', 'of')}${needsPro ? ', Pro' : ''}`}
+                onPress={() => onOpen(standing)}
+                style={styles.tile}
+              >
+                <Medal standing={standing} size={52} />
+                <Text size={13} maxScale={1.5} centered style={styles.title}>
+                  {rules.title}
+                </Text>
+                <Text preset="caption" maxScale={1.5} centered>
+                  {progress}
+                </Text>
+                {needsPro && (
+                  <View style={styles.lock}>
+                    <Icon name="lock-closed" size={13} color={colors.gold} />
+                  </View>
+                )}
+              </Touchable>
+            </View>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.hair },
+  third: { width: '33.33%' },
+  half: { width: '50%' },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    margin: space.hair,
+    paddingHorizontal: space.hair,
+    paddingVertical: space.gap,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  title: { marginTop: space.tight },
+  lock: { position: 'absolute', top: space.tight, right: space.tight },
+});

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { DAY_MARKS } from '@/components/WeekStrip';
+import { colors, radius } from '@/constants/theme';
+import type { Morning } from '@/domain/mornings/morning';
+import type { MarkedDay } from '@/domain/streaks/week';
+import type { LocalDate } from '@/domain/time/calendar';
+import { clockFace, type Locale } from '@/domain/time/words';
+
+import { describeDay } from './statWords';
+
+interface CalendarDayProps {
+  day: MarkedDay;
+  morning: Morning | undefined;
+  today: LocalDate;
+  locale: Locale;
+  onPress: () => void;
+}
+
+export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDayProps) {
+  const { width } = useSafeAreaFrame();
+  const { date, mark } = day;
+  const { icon, ink } = DAY_MARKS[mark];
+  return (
+    <Touchable
+      aria-label={describeDay(day, morning, locale)}
+      disabled={date > today && !morning}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.day,
+          morning && styles.rang,
+          mark === 'won' && styles.won,
+          date === today && styles.today,
+        ]}
+      >
+        <Text size={13} maxScale={1.2} color={morning ? colors.text : colors.secondaryText}>
+          {Number(date.slice(-2))}
+        </Text>
+        <View style={styles.mark}>
+          {morning?.upAt ? (
+            <Text preset="label" size={Math.min(13, width / 30)} maxScale={1} color={colors.morning}>
+              {clockFace(morning.upAt, locale).digits}
+            </Text>
+          ) : (
+            icon && <Icon name={icon} size={15} color={ink} />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { padding: 1.5 },
+  day: {
+    height: 47,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.segment,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  rang: { backgroundColor: colors.raised },
+  won: { backgroundColor: `${colors.morning}24` },
+  today: { borderColor: colors.text },
+  mark: { height: 18, justifyContent: 'center' },
+});

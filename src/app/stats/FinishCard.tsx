@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/theme';
+import type { FinishTrend } from '@/domain/stats/month';
+import type { MonthKey } from '@/domain/time/calendar';
+
+import { ChartCard } from './ChartCard';
+import { FinishChart } from './FinishChart';
+import { formatSeconds } from './statWords';
+
+interface FinishCardProps {
+  month: MonthKey;
+  trend: FinishTrend | null;
+  loading: boolean;
+}
+
+function describeChange(change: number | null): string {
+  if (change === null) return 'On a typical morning';
+  if (change === 0) return 'Typically the same as the month before';
+  return `${formatSeconds(Math.abs(change))} ${change < 0 ? 'faster' : 'slower'} than the month before`;
+}
+
+export function FinishCard({ month, trend, loading }: FinishCardProps) {
+  if (!trend) {
+    return (
+      <ChartCard title="Ring to finish" figure={loading ? '' : '—'}>
+        <Text preset="secondary" maxScale={1.6}>
+          {loading ? 'Reading your history…' : 'No won mornings to time in this month.'}
+        </Text>
+      </ChartCard>
+    );
+  }
+  const { typical, change } = trend;
+  const color = change !== null && change < 0 ? colors.good : colors.secondaryText;
+  return (
+    <ChartCard title="Ring to finish" figure={formatSeconds(typical)}>
+      <View style={styles.change}>
+        {change ? <Icon name={change < 0 ? 'trending-down' : 'trending-up'} size={18} color={color} /> : null}
+        <Text preset="secondary" maxScale={1.5} color={color} style={styles.words}>
+          {describeChange(change)}
+        </Text>
+      </View>
+      <FinishChart month={month} trend={trend} />
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: -space.tight },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLargeText } from '@/components/display';
+import { RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, space } from '@/constants/theme';
+import { describeMission } from '@/domain/missions/missions';
+import { FREE_DAYS, freeDates } from '@/domain/stats/counted';
+import { markDay } from '@/domain/streaks/week';
+import { formatDay, formatTime } from '@/domain/time/words';
+import { useAppState, useLocale } from '@/hooks/useAppState';
+
+import type { HistoryProps } from './HistoryProps';
+import { MarkDot } from './MarkDot';
+import { describeDay, nameMark } from './statWords';
+
+export function LastDays({ today, onOpenDay }: HistoryProps) {
+  const locale = useLocale();
+  const stacked = useLargeText();
+  const mornings = useAppState((state) => state.mornings);
+  const restDays = useAppState(({ preferences }) => preferences.restDays);
+  const days = freeDates(today).map((date) => markDay(date, mornings, restDays));
+
+  return (
+    <Section
+      title={`Last ${FREE_DAYS} days`}
+      aside={`${days.filter(({ mark }) => mark === 'won').length} won`}
+    >
+      <RowGroup>
+        {days.map((day) => {
+          const morning = mornings.find(({ date }) => date === day.date);
+          return (
+            <Touchable
+              key={day.date}
+              aria-label={describeDay(day, morning, locale)}
+              onPress={() => onOpenDay(day.date, mornings)}
+              style={styles.day}
+            >
+              <MarkDot mark={day.mark} size={28} />
+              <View style={[styles.words, !stacked && styles.inLine]}>
+                <View>
+                  <Text size={16} maxScale={1.6}>
+                    {formatDay(day.date, today, locale)}
+                  </Text>
+                  {morning && (
+                    <Text preset="caption" size={13} maxScale={1.6}>
+                      {describeMission(morning)}
+                    </Text>
+                  )}
+                </View>
+                {morning?.upAt ? (
+                  <Text preset="strong" size={16} maxScale={1.6} color={colors.morning} tabular>
+                    {formatTime(morning.upAt, locale)}
+                  </Text>
+                ) : (
+                  <Text preset="secondary" size={15} maxScale={1.6}>
+                    {day.date === today && day.mark === 'none' ? 'Not yet' : nameMark(day.mark)}
+                  </Text>
+                )}
+              </View>
+            </Touchable>
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: 52, paddingVertical: 6 },
+  words: { flex: 1 },
+  inLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

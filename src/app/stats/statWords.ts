@@ -1,0 +1,29 @@
+import { DAY_MARKS } from '@/components/WeekStrip';
+import type { Morning } from '@/domain/mornings/morning';
+import type { MarkedDay } from '@/domain/streaks/week';
+import { formatDate, formatTime, type Locale } from '@/domain/time/words';
+
+/** "4 min 12 s". */
+export function formatSeconds(seconds: number): string {
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = `${Math.floor(seconds / 60)} min`;
+  return seconds % 60 === 0 ? minutes : `${minutes} ${seconds % 60} s`;
+}
+
+export const formatPercent = (percent: number | null): string => (percent === null ? '—' : `${percent}%`);
+
+// In English, to match titles such as "1,000 reps".
+export const formatCount = new Intl.NumberFormat('en').format;
+
+/** "Won", "Rest day". */
+export const nameMark = (mark: MarkedDay['mark']): string =>
+  DAY_MARKS[mark].words.replace(/^./, (first) => first.toUpperCase());
+
+/** "Friday, January 8, won, up at 6:32 AM". */
+export const describeDay = (
+  { date, mark }: MarkedDay,
+  morning: Morning | undefined,
+  locale: Locale,
+): string =>
+  `${formatDate(date, 'long', locale)}, ${DAY_MARKS[mark].words}` +
+  (morning?.upAt ? `, up at ${formatTime(morning.upAt, locale)}` : '');
