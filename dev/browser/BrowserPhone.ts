@@ -1,5 +1,4 @@
-import { MORNING_LENGTH } from '@/domain/mornings/timing';
-import { MINUTE, SECOND } from '@/domain/time/units';
+import { HOUR, MINUTE, SECOND } from '@/domain/time/units';
 import type { PermissionName } from '@/services/permissions/Permissions';
 import type { Services } from '@/services/Services';
 import type { AppStore } from '@/store/createAppStore';
@@ -14,7 +13,7 @@ import { liveSkyCamera } from '../sky/liveSkyCamera';
 import type { AppProcess } from '../system/AppProcess';
 import { Signal } from '../system/Signal';
 import { loadSystem, localDisk, saveSystem } from './localDisk';
-import { pageIdle, reactIdle } from './settling';
+import { isLoading, pageIdle, reactIdle } from './settling';
 import { computerZone, deviceLikeComputer } from './thisComputer';
 
 /** What the system draws over the app. */
@@ -93,6 +92,9 @@ export class BrowserPhone {
   run<Result>(task: (phone: FakePhone) => Result | Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
       if (this.inOtherTab) await this.resume();
+      // A tap just before this call may still be opening its screen.
+      await reactIdle();
+      if (isLoading()) await this.drawn();
       try {
         return await task(this.phone);
       } finally {
@@ -139,9 +141,9 @@ export class BrowserPhone {
     this.redraw();
   }
 
-  /** Only a mission that is already open needs every one of the app's timers, and it can't outlast a morning. */
+  /** Only a mission that is already open needs every one of the app's timers. Joined alarms can prolong it. */
   pass(ms: number): Promise<void> {
-    return this.phone.advanceBy(ms, this.phone.app?.store?.getState().run ? MORNING_LENGTH : MINUTE);
+    return this.phone.advanceBy(ms, this.phone.app?.store?.getState().run ? 2 * HOUR : MINUTE);
   }
 
   setRunning(running: boolean): void {

@@ -1,3 +1,5 @@
+import { parseJson } from '@/store/persistence/format';
+
 import type { SavedPhone } from '../FakePhone';
 import type { Disk } from '../FakeStorage';
 
@@ -21,6 +23,6 @@ interface SavedSystem {
   autoplay: boolean;
 }
 
-export const loadSystem = (): SavedSystem | null => JSON.parse(localStorage.getItem(SYSTEM) ?? 'null');
+export const loadSystem = () => parseJson(localStorage.getItem(SYSTEM) ?? '') as SavedSystem | undefined;
 
 export const saveSystem = (system: SavedSystem): void => localStorage.setItem(SYSTEM, JSON.stringify(system));

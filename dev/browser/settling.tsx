@@ -1,34 +1,36 @@
 import { startTransition, useEffect, useState } from 'react';
 
-type Probe = (onCommit: () => void) => void;
+type Resolve = () => void;
 
-let mounted: (probe: Probe) => void;
-let probe = new Promise<Probe>((resolve) => (mounted = resolve));
+const waiting = new Set<Resolve>();
+let probe = () => {};
 
 /** React commits a transition only after all its urgent work, so an empty one tells when that is done. */
 export function IdleProbe() {
-  const [waiting, setWaiting] = useState<{ onCommit: () => void }>();
+  const [served, setServed] = useState<Resolve[]>([]);
   useEffect(() => {
-    const start: Probe = (onCommit) => startTransition(() => setWaiting({ onCommit }));
-    mounted(start);
-    probe = Promise.resolve(start);
+    probe = () => startTransition(() => setServed([...waiting]));
+    probe();
   }, []);
-  useEffect(() => waiting?.onCommit(), [waiting]);
+  useEffect(() => {
+    for (const resolve of served) if (waiting.delete(resolve)) resolve();
+  }, [served]);
   return null;
 }
 
 /** Resolves once promises have run their course and React has drawn the result. */
-export async function reactIdle(): Promise<void> {
-  const start = await probe;
-  await new Promise<void>(start);
-}
+export const reactIdle = (): Promise<void> =>
+  new Promise((resolve) => {
+    waiting.add(resolve);
+    probe();
+  });
 
 /** A hidden tab draws no frames. */
 const nextFrame = () =>
   new Promise((resolve) => (document.hidden ? setTimeout(resolve) : requestAnimationFrame(resolve)));
 
 /** Metro's loader takes a lazy bundle's script out of the head again when it has run. */
-const isLoading = () =>
+export const isLoading = () =>
   document.fonts.status === 'loading' || document.head.querySelector('script[src*="/_expo/"]');
 
 const GIVE_UP_AFTER_MS = 20_000;

@@ -1,7 +1,11 @@
 import type { BrowserProps } from '../browser/Desk';
+import type { FakePhone } from '../FakePhone';
 import { DaywonIcon, Icon } from './Icon';
 import { timeShown } from './timeShown';
 import { useSwipe } from './useSwipe';
+
+export const alertFillsScreen = ({ locked, scheduler: { alert } }: FakePhone): boolean =>
+  locked && alert !== null && alert.style !== 'notification';
 
 /** The system's own alert. It fills a locked screen, and is a banner on a phone in use. Only AlarmKit's has Stop. */
 export function AlarmAlert({ browser }: BrowserProps) {
@@ -11,7 +15,7 @@ export function AlarmAlert({ browser }: BrowserProps) {
   if (!scheduler.alert) return null;
 
   const { style, title, body } = scheduler.alert;
-  const fills = phone.locked && style !== 'notification';
+  const fills = alertFillsScreen(phone);
   return (
     <section
       role="alertdialog"

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
 import { Image } from 'react-native';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+import { Icon as AppIcon, type IconName } from '@/components/Icon';
+
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -11,7 +11,7 @@ interface IconProps {
 
 /** Takes the colour of the text around it. */
 export function Icon({ name, size = 18 }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color="currentColor" />;
+  return <AppIcon name={name} size={size} color="currentColor" />;
 }
 
 export function DaywonIcon({ size }: Required<Pick<IconProps, 'size'>>) {

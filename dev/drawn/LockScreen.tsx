@@ -2,6 +2,7 @@ import type { BrowserProps } from '../browser/Desk';
 import { InlineWidget } from '../widgets/InlineWidget';
 import { LiveActivities } from '../widgets/LiveActivities';
 import { LockWidgets } from '../widgets/LockWidgets';
+import { alertFillsScreen } from './AlarmAlert';
 import { Icon } from './Icon';
 import { timeShown } from './timeShown';
 import { widgetSurface } from './widgetSurface';
@@ -10,7 +11,7 @@ export function LockScreen({ browser: { phone } }: BrowserProps) {
   const { digits, shortDate, longDate } = timeShown(phone);
   const surface = widgetSurface(phone);
   return (
-    <section className="page wallpaper lock scrolls" aria-label="Lock screen">
+    <section className="page wallpaper lock scrolls" aria-label="Lock screen" inert={alertFillsScreen(phone)}>
       <div className="date">
         <span>{phone.platform === 'ios' ? shortDate : longDate}</span>
         <InlineWidget {...surface} />

@@ -2,6 +2,7 @@ import { SCREEN_SIZES } from '../browser/BrowserPhone';
 import type { BrowserProps } from '../browser/Desk';
 import { localeOf } from '../browser/thisComputer';
 import { Toggle } from '../drawn/Toggle';
+import { GalleryRow } from './GalleryRow';
 import { Choice, Drawer } from './parts';
 
 const TEXT_SIZES = { '1.00': 'Default', '1.35': 'Large, 135%', '2.00': 'Largest, 200%' };
@@ -40,6 +41,7 @@ export function DisplayDrawer({ browser }: BrowserProps) {
       />
       <Toggle label="Screen reader" on={screenReader} onChange={(on) => setDevice({ screenReader: on })} />
       <Toggle label="Reduce motion" on={reduceMotion} onChange={(on) => setDevice({ reduceMotion: on })} />
+      <GalleryRow />
     </Drawer>
   );
 }

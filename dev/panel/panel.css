@@ -162,6 +162,7 @@
 }
 
 .controls details[open] {
+  display: flow-root;
   background: #00000030;
 }
 
@@ -248,10 +249,22 @@
   cursor: pointer;
 }
 
+.gallery {
+  max-width: 96vw;
+  max-height: 94vh;
+  padding: 0;
+  border: 0;
+  border-radius: 16px;
+}
+
+.gallery::backdrop {
+  background: #000000a6;
+}
+
 @media (max-width: 1199px) {
   .guide {
     gap: 12px;
-    padding-top: 18px;
+    padding-block: 18px 12px;
   }
 
   .guide > p,
@@ -264,6 +277,6 @@
   }
 
   .controls {
-    padding-top: 12px;
+    padding-top: 0;
   }
 }

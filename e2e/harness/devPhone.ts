@@ -60,7 +60,10 @@ export async function openDevPhone({ chromiumArgs, ...options }: Options = {}) {
 
   /** Console errors, uncaught errors and requests to another origin. */
   const problems: string[] = [];
-  context.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+  context.on(
+    'console',
+    (message) => message.type() === 'error' && problems.push(`${message.text()} (${message.location().url})`),
+  );
   context.on('weberror', (failure) => problems.push(failure.error().stack ?? failure.error().message));
   context.on('request', (request) => {
     const { origin, protocol } = new URL(request.url());

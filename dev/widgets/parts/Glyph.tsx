@@ -1,5 +1,4 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
+import { Icon } from '@/components/Icon';
 import { widgetColors } from '@/constants/widgetArt';
 import type { WidgetIcon } from '@/domain/widgets/format';
 
@@ -10,5 +9,5 @@ interface GlyphProps {
 }
 
 export function Glyph({ icon, size, color = widgetColors.text }: GlyphProps) {
-  return <MaterialCommunityIcons aria-hidden name={icon} size={size} color={color} />;
+  return <Icon name={`mdi:${icon}`} size={size} color={color} />;
 }
