@@ -7,6 +7,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
 
+const MAX_SCALE = 1.7;
+
 interface NoteProps {
   tone?: Tone;
   children: string;
@@ -15,13 +17,13 @@ interface NoteProps {
 /** A line of explanation, warning or refusal beside the thing that it is about. */
 export function Note({ tone = 'info', children }: NoteProps) {
   const color = tone === 'info' ? colors.secondaryText : TONES[tone].color;
-  const firstLine = 19 * Math.min(useDisplay().fontScale, 1.8);
+  const firstLine = 19 * Math.min(useDisplay().fontScale, MAX_SCALE);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={styles.note}>
       <View style={[styles.icon, { height: firstLine }]}>
         <Icon name={TONES[tone].icon} size={16} color={color} />
       </View>
-      <Text preset="secondary" color={color} style={styles.text}>
+      <Text preset="secondary" color={color} maxScale={MAX_SCALE} style={styles.text}>
         {children}
       </Text>
     </View>

@@ -59,7 +59,7 @@ export function Text({
           fontFamily: fonts[weight ?? face.weight],
           fontSize,
           lineHeight: Math.round(fontSize * (fontSize > 24 ? 1.2 : 1.35)),
-          letterSpacing: fontSize * -0.008,
+          letterSpacing: fontSize * (preset === 'clock' ? -0.045 : -0.008),
         },
         preset === 'section' && styles.capitals,
         centered && styles.centered,

@@ -53,56 +53,69 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
 
   return (
     <SwipeCard actions={actions}>
-      <Touchable
-        aria-label={[formatTime(alarm.time, locale), ...details].join(', ')}
-        accessibilityHint="Edits this alarm"
-        onPress={onEdit}
-        style={styles.face}
-      >
-        <View style={styles.time}>
-          <Text preset="time" maxScale={1} color={ink}>
-            {digits}
-          </Text>
-          {period && (
-            <Text preset="strong" maxScale={1.3} color={ink}>
-              {period}
-            </Text>
+      {(open) => (
+        <>
+          <Touchable
+            aria-label={[formatTime(alarm.time, locale), ...details].join(', ')}
+            accessibilityHint="Edits this alarm"
+            onPress={() => !open && onEdit()}
+            style={styles.face}
+          >
+            <View style={styles.time}>
+              <Text preset="time" maxScale={1} color={ink}>
+                {digits}
+              </Text>
+              {period && (
+                <Text preset="strong" maxScale={1.3} color={ink}>
+                  {period}
+                </Text>
+              )}
+            </View>
+            <View style={styles.details}>
+              <Icon
+                name={`mdi:${MISSIONS[mission.missionType].icon}`}
+                size={18}
+                color={alarm.enabled ? colors.morning : ink}
+              />
+              <Text preset="secondary" maxScale={1.7} style={styles.words}>
+                {details.join(' · ')}
+              </Text>
+            </View>
+          </Touchable>
+          <View style={styles.controls}>
+            <Touchable
+              aria-label={`More for ${name}`}
+              onPress={() => !open && onAsk('options')}
+              style={styles.more}
+            >
+              <Icon name="ellipsis-horizontal" color={colors.secondaryText} />
+            </Touchable>
+            <Switch
+              label={name}
+              checked={alarm.enabled}
+              onChange={(on) => !open && attempt(() => setEnabled(alarm.id, on))}
+            />
+          </View>
+          {skip?.skipped && (
+            <View style={styles.skipped}>
+              <Icon name="play-skip-forward" size={16} color={colors.morning} />
+              <Text size={14} maxScale={1.5} style={styles.words}>
+                Skipping {formatDate(skip.date, 'short', locale)}
+              </Text>
+              <Button
+                variant="link"
+                title="Undo"
+                aria-label={`Undo skip of ${name}`}
+                onPress={skip.onPress}
+              />
+            </View>
           )}
-        </View>
-        <View style={styles.details}>
-          <Icon
-            name={`mdi:${MISSIONS[mission.missionType].icon}`}
-            size={18}
-            color={alarm.enabled ? colors.morning : ink}
-          />
-          <Text preset="secondary" maxScale={1.7} style={styles.words}>
-            {details.join(' · ')}
-          </Text>
-        </View>
-      </Touchable>
-      <View style={styles.controls}>
-        <Touchable aria-label={`More for ${name}`} onPress={() => onAsk('options')} style={styles.more}>
-          <Icon name="ellipsis-horizontal" color={colors.secondaryText} />
-        </Touchable>
-        <Switch
-          label={name}
-          checked={alarm.enabled}
-          onChange={(on) => attempt(() => setEnabled(alarm.id, on))}
-        />
-      </View>
-      {skip?.skipped && (
-        <View style={styles.skipped}>
-          <Icon name="play-skip-forward" size={16} color={colors.morning} />
-          <Text size={14} maxScale={1.5} style={styles.words}>
-            Skipping {formatDate(skip.date, 'short', locale)}
-          </Text>
-          <Button variant="link" title="Undo" aria-label={`Undo skip of ${name}`} onPress={skip.onPress} />
-        </View>
-      )}
-      {refusal && (
-        <View style={styles.refusal}>
-          <Note tone="error">{refusal.message}</Note>
-        </View>
+          {refusal && (
+            <View style={styles.refusal}>
+              <Note tone="error">{refusal.message}</Note>
+            </View>
+          )}
+        </>
       )}
     </SwipeCard>
   );

@@ -1,8 +1,6 @@
 import { Banner, type BannerProps } from '@/components/Banner';
-import { TEST_ALARM_DELAY } from '@/domain/mornings/timing';
 import type { Notice } from '@/domain/notice';
 import { usesPro } from '@/domain/pro/entitlement';
-import { SECOND } from '@/domain/time/units';
 import { formatDate, formatTime } from '@/domain/time/words';
 import { useActions } from '@/hooks/useActions';
 import { useAppState, useLocale } from '@/hooks/useAppState';
@@ -21,14 +19,13 @@ interface NoticesProps {
   onRenew: () => void;
 }
 
-/** What happened, or is about to, out of the user's sight. */
+/** What happened out of the user's sight. */
 export function Notices({ attempt, onRenew }: NoticesProps) {
   const { permissions, scheduler } = useServices();
-  const { dismissNotice, leaveRehearsal } = useActions();
+  const { dismissNotice } = useActions();
   const locale = useLocale();
-  const { notices, test, lapsed } = useAppState(({ notices, test, alarms, entitlement }) => ({
+  const { notices, lapsed } = useAppState(({ notices, alarms, entitlement }) => ({
     notices,
-    test,
     lapsed: !entitlement.isPro && alarms.some((alarm) => alarm.enabled && usesPro(alarm)),
   }));
 
@@ -62,15 +59,6 @@ export function Notices({ attempt, onRenew }: NoticesProps) {
 
   return (
     <>
-      {test === 'armed' && (
-        <Banner
-          tone="info"
-          icon="alarm"
-          title={`A test rings within ${TEST_ALARM_DELAY / SECOND} seconds`}
-          message="Lock your phone to hear it as you will in the morning."
-          actions={[{ title: 'Cancel test', onPress: () => attempt(leaveRehearsal) }]}
-        />
-      )}
       {notices.map((notice) => {
         const { actions = [], ...words } = word(notice);
         const dismiss = { title: 'Dismiss', onPress: () => attempt(() => dismissNotice(notice.kind)) };

@@ -5,13 +5,16 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type Tone, TONES } from '@/components/tones';
 import { space } from '@/constants/theme';
+import { TEST_ALARM_DELAY } from '@/domain/mornings/timing';
+import { SECOND } from '@/domain/time/units';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
 import type { Attempt } from '@/hooks/useAttempt';
 import type { AppState } from '@/store/state';
 
-function statusOf({ alarms, readiness, unarmedIds }: AppState): { tone: Tone; text: string } {
+function statusOf({ alarms, readiness, test, unarmedIds }: AppState): { tone: Tone; text: string } {
   if (!readiness.canRing) return { tone: 'error', text: 'Can’t ring' };
+  if (test === 'armed') return { tone: 'info', text: `A test rings within ${TEST_ALARM_DELAY / SECOND} s` };
   if (unarmedIds.length > 0) return { tone: 'error', text: 'Not set on this phone' };
   if (readiness.obstacles.length > 0) return { tone: 'warning', text: 'May not wake you' };
   if (!alarms.some(({ enabled }) => enabled)) return { tone: 'info', text: 'Nothing will ring' };
@@ -23,7 +26,7 @@ interface ReadyLineProps {
 }
 
 export function ReadyLine({ attempt }: ReadyLineProps) {
-  const { testAlarm } = useActions();
+  const { leaveRehearsal, testAlarm } = useActions();
   const { tone, text } = useAppState(statusOf);
   const testing = useAppState(({ test }) => test !== 'none');
   return (
@@ -36,9 +39,8 @@ export function ReadyLine({ attempt }: ReadyLineProps) {
       </View>
       <Button
         variant="link"
-        title="Test alarm"
-        disabled={testing}
-        onPress={() => attempt(() => testAlarm())}
+        title={testing ? 'Cancel test' : 'Test alarm'}
+        onPress={() => attempt(testing ? leaveRehearsal : testAlarm)}
       />
     </View>
   );

@@ -17,7 +17,8 @@ export interface SwipeAction {
 interface SwipeCardProps {
   /** Shortcuts only: each has to be reachable without a swipe too. */
   actions: SwipeAction[];
-  children: ReactNode;
+  /** Told when it is swiped open, because the end of a drag with a mouse also counts as a click. */
+  children: (open: boolean) => ReactNode;
 }
 
 export function SwipeCard({ actions, children }: SwipeCardProps) {
@@ -57,7 +58,7 @@ export function SwipeCard({ actions, children }: SwipeCardProps) {
       containerStyle={styles.card}
       childrenContainerStyle={styles.face}
     >
-      {children}
+      {children(open)}
       {open && <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );

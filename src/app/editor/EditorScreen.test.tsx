@@ -166,6 +166,21 @@ test('the draft survives Try mission and a ring that interrupts it', async () =>
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Dentist');
 });
 
+test('the draft survives the Paywall, and the Pro choice is applied only after a purchase', async () => {
+  const { press, stored } = await newAlarm();
+  turn('Hour', 2);
+  await press('Math, Pro', 'radio');
+  await press('Close');
+  expect(screen.getByRole('radio', { name: 'Push-ups' })).toBeChecked();
+
+  await press('Sky photo, Pro', 'radio');
+  await press(/^Continue/);
+  expect(screen.getByText(/needs daylight/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /^Easy/ })).toBeNull();
+  await press('Save');
+  expect(stored()).toMatchObject([{ time: '09:00', missionType: 'sky' }]);
+});
+
 test('a sound is previewed as it is chosen, until the picker closes', async () => {
   const { phone, press, stored } = await newAlarm();
   await press(/^Sound/);

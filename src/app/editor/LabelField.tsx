@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
-import { useDisplay } from '@/components/display';
+import { useDisplay, useLargeText } from '@/components/display';
 import { Text } from '@/components/Text';
 import { fonts } from '@/constants/fonts';
 import { colors, space } from '@/constants/theme';
@@ -20,6 +20,7 @@ interface LabelFieldProps extends FieldProps {
 
 export function LabelField({ draft, onChange, reveal, children }: LabelFieldProps) {
   const fontSize = 16 * Math.min(useDisplay().fontScale, 1.5);
+  const stacked = useLargeText();
   const { length } = [...draft.label];
   const row = useRef<View>(null);
   useEffect(() => {
@@ -30,7 +31,7 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
   return (
     <>
       <View ref={row} collapsable={false} style={styles.row}>
-        <Text aria-hidden maxScale={1.7}>
+        <Text aria-hidden maxScale={1.7} style={stacked && styles.ownLine}>
           Label
         </Text>
         <TextInput
@@ -44,7 +45,7 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
           enterKeyHint="done"
           autoComplete="off"
           allowFontScaling={false}
-          style={[styles.input, { fontSize }]}
+          style={[styles.input, { fontSize, textAlign: stacked ? 'left' : 'right' }]}
         />
         {length >= COUNT_FROM && (
           <Text
@@ -63,14 +64,14 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
+  ownLine: { width: '100%', marginTop: space.tight },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
     color: colors.text,
     fontFamily: fonts.regular,
-    textAlign: 'right',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Note } from '@/components/Note';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
 import { SMART_WAKE_MINUTES } from '@/domain/alarms/alarm';
 import { formatTime } from '@/domain/time/words';
 import { useActions } from '@/hooks/useActions';
@@ -91,7 +92,7 @@ export function SmartWakeSheet({
               {minutes} min
             </Text>
             <Text preset="secondary" maxScale={1.4} centered>
-              window before {setTime}
+              before {setTime} at most
             </Text>
           </View>
           <IconButton
@@ -115,6 +116,11 @@ export function SmartWakeSheet({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginBottom: 8 },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.tight,
+  },
   window: { width: 196, alignItems: 'center' },
 });
