@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     './plugins/withAndroidPrivacy',
     './plugins/withRoomForHistory',
     './plugins/withDirectBoot',
+    './plugins/withFreshLinks',
     './plugins/withIosRing',
     './plugins/withSleep',
     ['./plugins/withAppLock', { screenTime }],
