@@ -28,7 +28,9 @@ export const kotlin: Language = {
     const jar = path.join(folder, 'core.jar');
     // Android 8 has Java 8's library, so a newer method would compile for the phone and crash on it.
     const options = ['-Werror', '-Xjdk-release=1.8', '-include-runtime', '-J-XX:TieredStopAtLevel=1'];
-    tool('kotlinc', [...options, '-classpath', LIBRARIES, '-d', jar, ...sources, ...tests]);
+    // React Native builds the app with this Kotlin, which is older than the compiler here.
+    const level = ['-language-version', '2.1', '-api-version', '2.1'];
+    tool('kotlinc', [...options, ...level, '-classpath', LIBRARIES, '-d', jar, ...sources, ...tests]);
     const classes = tests.filter((file) => file.endsWith('Test.kt')).map(className);
     const classpath = [jar, LIBRARIES].join(path.delimiter);
     const output = tool('java', ['-classpath', classpath, 'org.junit.runner.JUnitCore', ...classes], env);
