@@ -1,6 +1,8 @@
 """Trains the sky network on the pictures that prepare.ts wrote, and saves it as a .tflite file."""
 
 import argparse
+import math
+import time
 from pathlib import Path
 
 import numpy as np
@@ -18,7 +20,8 @@ PASS_FRACTION = 0.4
 
 def tensors(pictures):
     """Photos and masks from 0 to 1. A mask is above 1 where its label is unsure."""
-    return [torch.from_numpy(pictures[part].copy()).permute(0, 3, 1, 2).float().div_(top) for part, top in [("photo", 255), ("mask", 100)]]
+    photos, masks = (torch.from_numpy(pictures[part].copy()).permute(0, 3, 1, 2).float() for part in PICTURE.names)
+    return photos.div_(255), masks.div_(100)
 
 
 def varied(photos, masks):
@@ -52,10 +55,9 @@ def report(network, validation):
             others.append(masks.clamp(max=1).mean((1, 2, 3)) < 0.25)
         passes, skies, others = map(torch.cat, (passes, skies, others))
         print(f"  {kind}: refused {(skies & ~passes).sum()}/{skies.sum()}, accepted {(others & passes).sum()}/{others.sum()}")
-    network.train()
 
 
-def train(folder, steps, out):
+def train(folder, steps, minutes, out):
     training, validation = (
         {kind: np.memmap(folder / f"{kind}.{split}", PICTURE, "r") for kind in BATCH} for split in ("train", "validation")
     )
@@ -64,13 +66,15 @@ def train(folder, steps, out):
     torch.manual_seed(0)
     dice = np.random.default_rng(0)
     network = SkyNetwork().to(memory_format=torch.channels_last)
-    optimizer = torch.optim.AdamW([weight for weight in network.parameters() if weight.requires_grad], weight_decay=0.05, foreach=True)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, 6e-3, total_steps=steps, pct_start=0.1, anneal_strategy="linear")
+    optimizer = torch.optim.AdamW(network.parameters(), weight_decay=0.05, foreach=True)
 
     # Most pictures are soon easy, so each is drawn in proportion to how badly it went last time.
     trouble = {kind: np.full(len(pictures), 0.3) for kind, pictures in training.items()}
 
+    start = time.monotonic()
     for step in range(1, steps + 1):
+        progress = max(step / steps, (time.monotonic() - start) / 60 / minutes)
+        optimizer.param_groups[0]["lr"] = float(np.interp(progress, [0, 0.04, 1], [2e-4, 5e-3, 0]))
         picks = {kind: dice.choice(len(odds), BATCH[kind], p=odds / odds.sum()) for kind, odds in trouble.items()}
         photos, masks = varied(*tensors(np.concatenate([training[kind][picked] for kind, picked in picks.items()])))
         is_sure = (masks <= 1).float()
@@ -80,13 +84,13 @@ def train(folder, steps, out):
         optimizer.zero_grad()
         losses.mean().backward()
         optimizer.step()
-        schedule.step()
-        if step % 2000 == 0 or step == steps:
+        if step % 2000 == 0 or progress >= 1:
             print(f"Step {step}")
             report(network, validation)
             out.write_bytes(to_tflite(network))
             network.train()
-    return network
+        if progress >= 1:
+            return network
 
 
 if __name__ == "__main__":
@@ -94,5 +98,6 @@ if __name__ == "__main__":
     parser.add_argument("pictures", type=Path)
     parser.add_argument("out", type=Path)
     parser.add_argument("--steps", type=int, default=16000)
+    parser.add_argument("--minutes", type=float, default=math.inf, help="take fewer steps if need be, to end in time")
     arguments = parser.parse_args()
-    train(arguments.pictures, arguments.steps, arguments.out)
+    train(arguments.pictures, arguments.steps, arguments.minutes, arguments.out)

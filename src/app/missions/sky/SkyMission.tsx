@@ -58,10 +58,10 @@ export function SkyMission({
       }
       footer={
         <>
-          <Shutter size={isShort ? 64 : 80} busy={starting || taking} onPress={takePhoto} />
           {isPractice && passes(photo) && (
             <Button title="Done" variant="morning" onPress={() => onProgress(target)} />
           )}
+          <Shutter size={isShort ? 64 : 80} busy={starting || taking} onPress={takePhoto} />
         </>
       }
     >
