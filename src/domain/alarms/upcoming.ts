@@ -20,7 +20,7 @@ export interface Outlook {
  * an early ring it stays armed until that ring is won or skipped.
  */
 function isSpent(id: string, mornings: readonly Morning[]): boolean {
-  const first = mornings.findLast((morning) => morning.id === id);
+  const first = mornings.find((morning) => morning.id === id);
   if (!first) return false;
   const rangEarly = Date.parse(first.rangAt) < Date.parse(first.scheduledAt);
   if (!rangEarly || first.outcome === 'won' || first.outcome === 'skipped') return true;
@@ -33,8 +33,11 @@ export function* ringsOf(
   { mornings, now, offsetAt }: Omit<Outlook, 'alarms'>,
 ): Generator<UpcomingRing, undefined> {
   if (!alarm.enabled) return;
-  for (const occurrence of occurrencesAfter(alarm, now, offsetAt)) {
-    if (!isSpent(morningId(alarm.id, occurrence), mornings)) yield { ...occurrence, alarm };
+  let ahead: Morning[] | undefined;
+  for (const { date, time, at } of occurrencesAfter(alarm, now, offsetAt)) {
+    // Nearly always none, so history is read once and not for every date.
+    ahead ??= mornings.filter((morning) => morning.alarmId === alarm.id && morning.date >= date);
+    if (!isSpent(morningId(alarm.id, { date, time }), ahead)) yield { date, time, at, alarm };
   }
 }
 

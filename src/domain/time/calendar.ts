@@ -1,8 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+import { remembered } from '../remembered';
 import { DAY } from './units';
 
 /** `YYYY-MM-DD` on the wall calendar. These sort as text. */
@@ -18,14 +17,17 @@ export type Weekday = (typeof WEEKDAYS)[number];
 const parse = (date: LocalDate) => new UTCDateMini(Date.parse(date));
 const print = (date: Date): LocalDate => date.toISOString().slice(0, 10);
 
-export const shiftDate = (date: LocalDate, days: number): LocalDate => print(addDays(parse(date), days));
+/** Days since 1970-01-01. Each reconcile converts the same few dates hundreds of times, so both ways are kept. */
+export const dayNumber = remembered((date: LocalDate) => Date.parse(date) / DAY);
+export const dateOfDay = remembered((day: number) => print(new Date(day * DAY)));
 
-export const daysBetween = (from: LocalDate, to: LocalDate): number =>
-  (Date.parse(to) - Date.parse(from)) / DAY;
+export const shiftDate = (date: LocalDate, days: number): LocalDate => dateOfDay(dayNumber(date) + days);
 
-export const weekdayOf = (date: LocalDate): Weekday => parse(date).getUTCDay() as Weekday;
+export const daysBetween = (from: LocalDate, to: LocalDate): number => dayNumber(to) - dayNumber(from);
 
-export const mondayOf = (date: LocalDate): LocalDate => print(startOfISOWeek(parse(date)));
+export const weekdayOf = remembered((date: LocalDate) => parse(date).getUTCDay() as Weekday);
+
+export const mondayOf = (date: LocalDate): LocalDate => shiftDate(date, -((weekdayOf(date) + 6) % 7));
 
 export const monthOf = (date: LocalDate): MonthKey => date.slice(0, 7);
 

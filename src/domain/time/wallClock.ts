@@ -1,4 +1,5 @@
-import type { LocalDate } from './calendar';
+import { remembered } from '../remembered';
+import { dateOfDay, dayNumber, type LocalDate } from './calendar';
 import { DAY, MINUTE } from './units';
 
 /** Milliseconds since the Unix epoch. */
@@ -21,11 +22,13 @@ export function toWallClock(instant: Instant, offsetAt: OffsetAt): WallClock {
 }
 
 export const dateAt = (instant: Instant, offsetAt: OffsetAt): LocalDate =>
-  toWallClock(instant, offsetAt).date;
+  dateOfDay(Math.floor((instant + offsetAt(instant) * MINUTE) / DAY));
+
+const sinceMidnight = remembered((time: LocalTime) => Date.parse(`1970-01-01T${time}:00Z`));
 
 /** A time that happens twice is its first instant; one that is left out moves on by the length of the gap. */
 export function toInstant({ date, time }: WallClock, offsetAt: OffsetAt): Instant {
-  const asUtc = Date.parse(`${date}T${time}:00Z`);
+  const asUtc = dayNumber(date) * DAY + sinceMidnight(time);
   const before = offsetAt(asUtc - DAY);
   const byEarlierOffset = asUtc - before * MINUTE;
   const after = offsetAt(byEarlierOffset);

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { daysBetween, type LocalDate, shiftDate, type Weekday } from './calendar';
 import { MINUTE, SECOND } from './units';
 import type { LocalTime } from './wallClock';
@@ -43,17 +44,20 @@ const DATE_STYLES = {
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
-// Building a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+// `Intl` is slow, above all at building a formatter.
+const formatter = remembered((tag: string) =>
+  remembered((style: DateStyle) => {
+    const intl = new Intl.DateTimeFormat(tag, {
+      ...DATE_STYLES[style],
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
+    return remembered((date: LocalDate) => intl.format(Date.parse(date)));
+  }),
+);
 
-export function formatDate(date: LocalDate, style: DateStyle, { tag }: Locale): string {
-  const key = `${tag} ${style}`;
-  const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' });
-  formatters.set(key, formatter);
-  return formatter.format(Date.parse(date));
-}
+export const formatDate = (date: LocalDate, style: DateStyle, { tag }: Locale): string =>
+  formatter(tag)(style)(date);
 
 const A_SUNDAY = '2023-01-01';
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type * as z from 'zod/mini';
 
 import { Refusal } from '@/domain/Refusal';
@@ -20,7 +21,8 @@ export class Shelf {
   readonly unread = new Map<string, Unread>();
   /** Keys whose text was set aside and has not been replaced yet. */
   readonly damaged = new Set<string>();
-  private readonly texts = new Map<string, string>();
+  /** What each key is known to hold. Records are never changed in place, so an unchanged one compares at once. */
+  private readonly held = new Map<string, unknown>();
 
   constructor(
     private readonly storage: Storage,
@@ -32,7 +34,7 @@ export class Shelf {
 
   async read<T>(key: string, schema: z.ZodMiniType<T>, absent: T): Promise<T> {
     if (this.keys?.has(key) === false) {
-      this.texts.set(key, encode(absent));
+      this.held.set(key, absent);
       return absent;
     }
     this.unread.set(key, 'failed');
@@ -50,7 +52,8 @@ export class Shelf {
         this.onSetAside();
       }
       this.unread.delete(key);
-      this.texts.set(key, text);
+      if (decoded.state === 'whole') this.held.set(key, decoded.value);
+      else this.held.delete(key);
       return decoded.value ?? absent;
     } catch {
       return absent;
@@ -64,10 +67,9 @@ export class Shelf {
   /** Leaves a key alone when it already holds the value. */
   async write(key: string, value: unknown): Promise<void> {
     if (!this.canWrite(key)) throw new Refusal(UNREAD_MESSAGES[this.unread.get(key) ?? 'failed']);
-    const text = encode(value);
-    if (this.texts.get(key) === text) return;
-    await this.storage.setItem(key, text).catch(() => Promise.reject(writeRefusal()));
-    this.texts.set(key, text);
+    if (isEqual(this.held.get(key), value)) return;
+    await this.storage.setItem(key, encode(value)).catch(() => Promise.reject(writeRefusal()));
+    this.held.set(key, value);
     this.keys?.add(key);
     this.damaged.delete(key);
   }

@@ -9,6 +9,15 @@ import type { ArmedAlarm, SystemAlarm } from '@/services/scheduler/AlarmSchedule
 import type { Context } from '../Context';
 import { decode, encode } from '../persistence/format';
 
+const backups = new WeakMap<AlarmDraft, string>();
+
+/** Parsing puts the fields in one order, so an unchanged alarm always has the same text. */
+function backupOf(alarm: AlarmDraft): string {
+  const backup = backups.get(alarm) ?? encode(alarmSchema.safeParse({ ...alarm, systemAlarmId: null }).data);
+  backups.set(alarm, backup);
+  return backup;
+}
+
 export function toSystemAlarm(
   stored: AlarmDraft & Pick<Alarm, 'id' | 'skipDate'>,
   isPro: boolean,
@@ -25,8 +34,7 @@ export function toSystemAlarm(
     smartWakeMinutes: alarm.smartWakeMinutes,
     title: alarm.label || 'Win your morning',
     body: `${describeMission(alarm)} to stop the ring`,
-    // Parsing puts the fields in one order, so an unchanged alarm always has the same text.
-    backup: encode(alarmSchema.safeParse({ ...stored, systemAlarmId: null }).data),
+    backup: backupOf(stored),
   };
 }
 
