@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
+import { Horizon } from '@/components/Horizon';
 import { Screen } from '@/components/Screen';
 import { useBackButton } from '@/components/useBackButton';
 import { colors, radius, space } from '@/constants/theme';
@@ -47,12 +48,7 @@ export function OnboardingScreen() {
   const goBack = index > 0 ? () => goTo(index - 1) : undefined;
   return (
     <Screen
-      backdrop={
-        <>
-          <View style={styles.night} />
-          <View style={styles.ground} />
-        </>
-      }
+      backdrop={<Horizon />}
       header={
         <Header
           onBack={goBack}
@@ -96,8 +92,6 @@ function SystemBack({ onBack }: SystemBackProps) {
 }
 
 const styles = StyleSheet.create({
-  night: { flex: 1, backgroundColor: colors.night },
-  ground: { flex: 1, backgroundColor: colors.nearHill },
   content: { paddingHorizontal: 0, paddingVertical: 0 },
   panel: { flexGrow: 1 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: space.tight, marginBottom: space.gap },

@@ -3,12 +3,15 @@ import { Animated, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
+import { useLargeText } from '@/components/display';
 import { across, useGlide } from '@/components/motion';
 import { Sunrise } from '@/components/Sunrise';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 
 import type { Step } from './steps';
+
+const LEAST_SKY = 120;
 
 interface PanelProps {
   step: Step;
@@ -20,10 +23,12 @@ interface PanelProps {
 
 export function Panel({ step: { title, text, Art }, direction, dawn }: PanelProps) {
   const { height } = useSafeAreaFrame();
+  // About what the words and buttons leave. A larger sun's glow would be cut off under the header.
+  const sky = Math.max(LEAST_SKY, height - (useLargeText() ? 440 : 340));
   return (
     <>
       <View aria-hidden style={styles.scene}>
-        <Sunrise sun={height * (0.08 + dawn * 0.07)} hills={Math.round(height * 0.055)} />
+        <Sunrise sun={sky * (0.14 + dawn * 0.11)} hills={Math.round(sky * 0.09)} />
         <Entrance key={title} direction={direction} style={styles.art}>
           <Svg width="100%" height="100%" viewBox="0 0 300 280">
             <Art />
@@ -59,7 +64,7 @@ function Entrance({ direction, style, children }: EntranceProps) {
 }
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, minHeight: 120, overflow: 'hidden' },
+  scene: { flexGrow: 1, minHeight: LEAST_SKY, overflow: 'hidden' },
   art: { position: 'absolute', top: 0, bottom: '22%', left: space.section, right: space.section },
   ground: { paddingHorizontal: space.margin, backgroundColor: colors.nearHill, overflow: 'hidden' },
   words: { gap: space.tight },

@@ -35,13 +35,13 @@ export const STEPS: [Step, ...Step[]] = [
   },
   {
     title: 'Let Daywon wake you',
-    text: 'Allow alarms and notifications next, so that it can ring while your phone is locked.',
+    text: 'Allow alarms and notifications next, so it can ring on a locked phone.',
     Art: AlertArt,
     asks: ['alarms', 'notifications'],
   },
   {
     title: 'Let it count your reps',
-    text: 'Allow the camera next, so that it can see you move. Video never leaves this phone.',
+    text: 'Allow the camera next, so it can see you move. Video never leaves this phone.',
     Art: CameraArt,
     asks: ['camera'],
   },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useDisplay } from '@/components/display';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
@@ -15,17 +16,18 @@ interface BenefitsProps {
 }
 
 export function Benefits({ benefits }: BenefitsProps) {
+  const iconSize = 22 * Math.min(useDisplay().fontScale, 1.4);
   return (
     <View role="list" style={styles.list}>
       {benefits.map(({ icon, title, caveat }) => (
         <View key={icon} accessible role="listitem" style={styles.benefit}>
-          <Icon name={icon} size={22} color={colors.morning} />
+          <Icon name={icon} size={iconSize} color={colors.morning} />
           <View style={styles.words}>
             <Text size={16} maxScale={1.5}>
               {title}
             </Text>
             {caveat ? (
-              <Text preset="caption" size={13} maxScale={1.5}>
+              <Text preset="caption" size={13} maxScale={1.5} color={colors.softText}>
                 {caveat}
               </Text>
             ) : null}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -7,8 +6,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useLargeText } from '@/components/display';
-import { Glow } from '@/components/Glow';
 import { Header } from '@/components/Header';
+import { Horizon } from '@/components/Horizon';
 import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -24,10 +23,10 @@ import type { RouteProps } from '../navigation/routes';
 import { CancelSubscriptionSheet } from './CancelSubscriptionSheet';
 import { Pitch } from './Pitch';
 import { PlanCard } from './PlanCard';
-import { describeCharge, PLAN_NAMES } from './planWords';
+import { describeCharge, describePrice, PLAN_NAMES } from './planWords';
 import { useCheckout } from './useCheckout';
 
-/** Below this height the small print scrolls, to leave room for the plans. */
+/** Below this height the small print scrolls, and only the price stays under the button. */
 const TALL_PHONE = 700;
 
 export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
@@ -53,13 +52,16 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
     if (done) navigation.goBack();
   }, [done, navigation]);
 
+  const price = chosen && (
+    <Text preset="caption" size={13} maxScale={1.4} color={colors.softText} centered>
+      {describePrice(chosen)}
+    </Text>
+  );
   const smallPrint = (
     <View>
-      {chosen && (
-        <Text preset="caption" maxScale={1.6} centered>
-          {describeCharge(chosen, device.platform)}
-        </Text>
-      )}
+      <Text preset="caption" maxScale={1.6} centered style={styles.twoLines}>
+        {chosen && describeCharge(chosen, device.platform)}
+      </Text>
       <View style={styles.links}>
         <Button
           variant="link"
@@ -84,30 +86,33 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
 
   return (
     <Screen
-      backdrop={
-        <LinearGradient colors={[colors.dusk, colors.background]} style={styles.dusk}>
-          <View style={styles.glow}>
-            <Glow size={420} color={colors.morning} centre={0.5} />
-          </View>
-        </LinearGradient>
-      }
+      backdrop={<Horizon />}
+      contentStyle={styles.ground}
       header={<Header onClose={navigation.goBack} />}
       footer={
         <>
           {message && <Note tone={message.tone}>{message.text}</Note>}
+          {status === 'failed' && !message && (
+            <Banner
+              tone="error"
+              icon="cloud-offline"
+              title="The store can’t be reached"
+              message="Check your connection. Your alarms work without it."
+            />
+          )}
           {status === 'failed' ? (
             <Button variant="morning" title="Try again" style={styles.pill} onPress={retry} />
           ) : (
             <Button
               variant="morning"
               title={chosen ? `Continue with ${PLAN_NAMES[chosen.plan]}` : 'Continue'}
-              busy={waitingFor === 'purchase'}
+              busy={waitingFor === 'purchase' || (cramped && status === 'loading')}
               disabled={!chosen || waitingFor !== null}
               style={styles.pill}
               onPress={() => chosen && buy(chosen.id)}
             />
           )}
-          {!cramped && smallPrint}
+          {cramped ? price : smallPrint}
         </>
       }
       sheet={
@@ -120,17 +125,10 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
           aria-label="Loading prices"
           size="large"
           color={colors.morning}
-          style={styles.spinner}
+          style={!cramped && styles.spinner}
         />
       )}
-      {status === 'failed' && (
-        <Banner
-          tone="error"
-          icon="cloud-offline"
-          title="The store can’t be reached"
-          message="Check your connection and try again. Your alarms work without it."
-        />
-      )}
+      {chosen && onArrival.source && <Text preset="section">Your plan: {PLAN_NAMES[onArrival.source]}</Text>}
       {chosen && (
         <View role="radiogroup" aria-label="Plan" style={styles.plans}>
           {offers.map((offer) => (
@@ -154,10 +152,11 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
 }
 
 const styles = StyleSheet.create({
-  dusk: { height: 380 },
-  glow: { position: 'absolute', top: -190, right: -170 },
-  spinner: { flexGrow: 1, minHeight: 96 },
+  ground: { paddingTop: 0, paddingBottom: space.tight, backgroundColor: colors.nearHill },
+  // As high as three plans, so that nothing moves when the prices arrive.
+  spinner: { height: 212 },
   plans: { gap: space.tight + 2 },
+  twoLines: { minHeight: 32 },
   pill: { borderRadius: radius.pill },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginHorizontal: -space.tight },
 });

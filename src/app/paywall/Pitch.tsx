@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Sunrise } from '@/components/Sunrise';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 import { SKIP_LIMIT } from '@/domain/pro/skips';
@@ -25,6 +26,7 @@ export function Pitch() {
   const { appLock } = useServices();
   return (
     <View style={styles.pitch}>
+      <Sunrise low rising sun={60} sunAt={0.82} hills={26} />
       <Text role="heading" preset="hero">
         Daywon{' '}
         <Text preset="hero" color={colors.gold}>
@@ -37,5 +39,13 @@ export function Pitch() {
 }
 
 const styles = StyleSheet.create({
-  pitch: { gap: space.gap, marginBottom: space.hair },
+  pitch: {
+    flexGrow: 1,
+    gap: space.gap,
+    marginHorizontal: -space.margin,
+    marginBottom: -space.hair,
+    paddingHorizontal: space.margin,
+    paddingTop: space.hair,
+    paddingBottom: 56,
+  },
 });

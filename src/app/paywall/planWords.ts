@@ -18,13 +18,13 @@ function everyPeriod(months: number): string {
 export const describeRenewal = ({ periodMonths }: Product): string =>
   periodMonths ? `Renews ${everyPeriod(periodMonths)}` : 'Pay once';
 
-export const describeCharge = (
-  { displayPrice, periodMonths }: Product,
-  platform: Device['platform'],
-): string =>
-  periodMonths
-    ? `${displayPrice} ${everyPeriod(periodMonths)}. Renews until you cancel in your ${STORE_NAMES[platform]} account, at least a day before it is due.`
-    : `${displayPrice} once, charged to your ${STORE_NAMES[platform]} account. It never renews and never runs out.`;
+export const describePrice = ({ displayPrice, periodMonths }: Product): string =>
+  `${displayPrice} ${periodMonths ? everyPeriod(periodMonths) : 'once'}`;
+
+export const describeCharge = (product: Product, platform: Device['platform']): string =>
+  product.periodMonths
+    ? `${describePrice(product)}. Renews until you cancel in your ${STORE_NAMES[platform]} account, at least a day before it is due.`
+    : `${describePrice(product)}, charged to your ${STORE_NAMES[platform]} account. It never renews and never runs out.`;
 
 /** What to say when the store has answered and no new plan came of it. */
 export const STORE_REPLIES = {

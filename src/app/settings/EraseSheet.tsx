@@ -14,7 +14,7 @@ export function EraseSheet({ onErased, onCancel }: EraseSheetProps) {
     <ConfirmSheet
       title="Erase all data?"
       message={
-        'Your alarms, history, streak, achievements and settings are deleted for good, and nothing will ring.\n\n' +
+        'Your alarms, history, streak, achievements and settings are deleted for good. Nothing will ring.\n\n' +
         'Any Pro purchase and this month’s emergency skip count are kept.'
       }
       confirmTitle="Erase everything"

@@ -4,11 +4,12 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 import type { FinishTrend } from '@/domain/stats/month';
-import type { MonthKey } from '@/domain/time/calendar';
+import { type MonthKey, shiftMonth } from '@/domain/time/calendar';
+import { useLocale } from '@/hooks/useAppState';
 
 import { ChartCard } from './ChartCard';
 import { FinishChart } from './FinishChart';
-import { formatSeconds } from './statWords';
+import { formatSeconds, nameMonth } from './statWords';
 
 interface FinishCardProps {
   month: MonthKey;
@@ -16,13 +17,14 @@ interface FinishCardProps {
   loading: boolean;
 }
 
-function describeChange(change: number | null): string {
+function describeChange(change: number | null, monthBefore: string): string {
   if (change === null) return 'On a typical morning';
-  if (change === 0) return 'Typically the same as the month before';
-  return `${formatSeconds(Math.abs(change))} ${change < 0 ? 'faster' : 'slower'} than the month before`;
+  if (change === 0) return `Typically the same as in ${monthBefore}`;
+  return `Typically ${formatSeconds(Math.abs(change))} ${change < 0 ? 'faster' : 'slower'} than in ${monthBefore}`;
 }
 
 export function FinishCard({ month, trend, loading }: FinishCardProps) {
+  const locale = useLocale();
   if (!trend) {
     return (
       <ChartCard title="Ring to finish" figure={loading ? '' : '—'}>
@@ -39,7 +41,7 @@ export function FinishCard({ month, trend, loading }: FinishCardProps) {
       <View style={styles.change}>
         {change ? <Icon name={change < 0 ? 'trending-down' : 'trending-up'} size={18} color={color} /> : null}
         <Text preset="secondary" maxScale={1.5} color={color} style={styles.words}>
-          {describeChange(change)}
+          {describeChange(change, nameMonth(shiftMonth(month, -1), locale))}
         </Text>
       </View>
       <FinishChart month={month} trend={trend} />

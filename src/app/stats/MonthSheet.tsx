@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { useLargeText } from '@/components/display';
 import { Sheet } from '@/components/Sheet';
 import { colors, space } from '@/constants/theme';
 import { type MonthKey, shiftMonth } from '@/domain/time/calendar';
 import { useLocale } from '@/hooks/useAppState';
 
 import { Pill } from './Pill';
+import { nameMonth } from './statWords';
 
 export interface MonthChoice {
   month: MonthKey;
@@ -25,12 +25,7 @@ const yearOf = (month: MonthKey) => Number(month.slice(0, 4));
 
 /** Reaches any month of history in two taps. */
 export function MonthSheet({ month, first, last, onMonthChange, onClose }: MonthSheetProps) {
-  const names = new Intl.DateTimeFormat(useLocale().tag, {
-    month: 'short',
-    timeZone: 'UTC',
-    calendar: 'gregory',
-  });
-  const cell = useLargeText() ? styles.third : styles.quarter;
+  const locale = useLocale();
   const [year, setYear] = useState(yearOf(month));
   const years = Array.from({ length: yearOf(last) - yearOf(first) + 1 }, (_, index) => yearOf(first) + index);
   const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
@@ -47,7 +42,7 @@ export function MonthSheet({ month, first, last, onMonthChange, onClose }: Month
             key={option}
             title={String(option)}
             chosen={option === year}
-            style={cell}
+            inGrid
             onPress={() => setYear(option)}
           />
         ))}
@@ -56,10 +51,10 @@ export function MonthSheet({ month, first, last, onMonthChange, onClose }: Month
         {months.map((option) => (
           <Pill
             key={option}
-            title={names.format(Date.parse(`${option}-01`))}
+            title={nameMonth(option, locale)}
             chosen={option === month}
             disabled={option < first || option > last}
-            style={cell}
+            inGrid
             onPress={() => {
               onMonthChange(option);
               onClose();
@@ -78,6 +73,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.separator,
   },
-  quarter: { minWidth: '25%' },
-  third: { minWidth: '33.3%' },
 });

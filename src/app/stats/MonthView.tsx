@@ -60,7 +60,7 @@ export function MonthView({ today, filter, onOpenDay, onChooseMonth, ...choice }
         <>
           <FinishCard month={month} trend={finishTrend(month, counted)} loading={loading} />
           <ChartCard
-            title="Weekly completion"
+            title="Monthly completion"
             figure={loading ? '' : formatPercent(monthCompletion(month, counted))}
           >
             <WeekBars

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -8,21 +8,22 @@ interface PillProps {
   title: string;
   chosen: boolean;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Takes a quarter of its row, whatever its title. */
+  inGrid?: boolean;
   onPress: () => void;
 }
 
 /** One choice of several. */
-export function Pill({ title, chosen, disabled, style, onPress }: PillProps) {
+export function Pill({ title, chosen, disabled, inGrid, onPress }: PillProps) {
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.target, style]}
+      style={[styles.target, inGrid && styles.quarter]}
     >
-      <View style={[styles.pill, chosen && styles.chosen]}>
+      <View style={[styles.pill, !inGrid && styles.padded, chosen && styles.chosen]}>
         <Text preset="label" maxScale={1.5} centered>
           {title}
         </Text>
@@ -34,10 +35,11 @@ export function Pill({ title, chosen, disabled, style, onPress }: PillProps) {
 const styles = StyleSheet.create({
   target: { minHeight: space.target, justifyContent: 'center', padding: 3 },
   pill: {
-    paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
   },
+  quarter: { width: '25%' },
+  padded: { paddingHorizontal: 14 },
   chosen: { backgroundColor: colors.button },
 });

@@ -5,7 +5,7 @@ import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { NEW_ALARM } from '@/domain/alarms/alarm';
-import type { Morning } from '@/domain/mornings/morning';
+import { firstMornings, type Morning } from '@/domain/mornings/morning';
 import type { MissionFilter } from '@/domain/stats/counted';
 import type { Standing } from '@/domain/stats/standings';
 import { type LocalDate, monthOf } from '@/domain/time/calendar';
@@ -39,21 +39,22 @@ type Opened =
   | { kind: 'achievement'; standing: Standing }
   | { kind: 'months' };
 
-/** Null until the first morning. */
-const oldestMonth = ({ firstMonth, mornings }: AppState) =>
-  [firstMonth ?? [], mornings.map(({ date }) => monthOf(date))].flat().sort()[0] ?? null;
+/** Null until the first morning. In a month that is no longer in hand, its first day stands in. */
+const firstDateOf = ({ earlier, firstMonth, mornings }: AppState): LocalDate | null =>
+  firstMonth && firstMonth < earlier.before ? `${firstMonth}-01` : (firstMornings(mornings)[0]?.date ?? null);
 
 export function StatsScreen({ navigation }: RouteProps<'Stats'>) {
   const { refresh } = useActions();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
   const unread = useAppState((state) => state.unread);
-  const oldest = useAppState(oldestMonth);
+  const firstDate = useAppState(firstDateOf);
   const today = useFact(({ now, offsetAt }) => dateAt(now, offsetAt));
   const [period, setPeriod] = useState<'week' | 'month'>('week');
   const [filter, setFilter] = useState<MissionFilter>('all');
   const [month, setMonth] = useState(monthOf(today));
   const [opened, setOpened] = useState<Opened | null>(null);
 
+  const oldest = firstDate && monthOf(firstDate);
   const last = monthOf(today);
   const months = { month, first: oldest && oldest < last ? oldest : last, last, onMonthChange: setMonth };
   const close = () => setOpened(null);
@@ -77,7 +78,13 @@ export function StatsScreen({ navigation }: RouteProps<'Stats'>) {
 
   function drawHistory() {
     const week = (
-      <WeekView today={today} filter={isPro ? filter : 'all'} onOpenDay={openDay} onUpgrade={upgrade} />
+      <WeekView
+        today={today}
+        firstDate={firstDate}
+        filter={isPro ? filter : 'all'}
+        onOpenDay={openDay}
+        onUpgrade={upgrade}
+      />
     );
     if (!oldest) return week;
     if (!isPro) {

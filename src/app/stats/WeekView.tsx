@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { WeekStrip } from '@/components/WeekStrip';
 import { space } from '@/constants/theme';
 import { countedMornings, type MissionFilter } from '@/domain/stats/counted';
-import { firstRecentMonday, recentMondays, scoreWeek } from '@/domain/stats/weeks';
+import { firstRecentMonday, needsPro, recentMondays, scoreWeek } from '@/domain/stats/weeks';
 import { completion, weekOf } from '@/domain/streaks/week';
 import { type LocalDate, mondayOf, monthOf } from '@/domain/time/calendar';
 import { formatDate } from '@/domain/time/words';
@@ -20,19 +20,20 @@ import { useHistory } from './useHistory';
 import { WeekBars } from './WeekBars';
 
 interface WeekViewProps extends HistoryProps {
+  firstDate: LocalDate | null;
   filter: MissionFilter;
   onUpgrade: () => void;
 }
 
-export function WeekView({ today, filter, onOpenDay, onUpgrade }: WeekViewProps) {
+export function WeekView({ today, firstDate, filter, onOpenDay, onUpgrade }: WeekViewProps) {
   const locale = useLocale();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
   const restDays = useAppState(({ preferences }) => preferences.restDays);
   const [picked, setPicked] = useState<LocalDate | null>(null);
 
   const thisWeek = mondayOf(today);
-  const mondays = isPro ? recentMondays(today) : [thisWeek];
-  const chosen = mondays.find((monday) => monday === picked) ?? thisWeek;
+  const mondays = recentMondays(today);
+  const chosen = mondays.find((monday) => isPro && monday === picked) ?? thisWeek;
   const { mornings, status, retry } = useHistory(
     monthOf(isPro ? firstRecentMonday(today) : thisWeek),
     monthOf(today),
@@ -48,7 +49,14 @@ export function WeekView({ today, filter, onOpenDay, onUpgrade }: WeekViewProps)
           weeks={mondays.map((monday) => scoreWeek(monday, counted))}
           loading={status === 'loading'}
           chosen={chosen}
-          {...(isPro ? { onChoose: setPicked } : { onUpgrade })}
+          {...(isPro
+            ? { onChoose: setPicked }
+            : {
+                locked: {
+                  mondays: mondays.filter((monday) => needsPro(monday, today, firstDate)),
+                  onUpgrade,
+                },
+              })}
         />
       </ChartCard>
       <Card>

@@ -1,6 +1,7 @@
 import { DAY_MARKS } from '@/components/WeekStrip';
 import type { Morning } from '@/domain/mornings/morning';
 import type { MarkedDay } from '@/domain/streaks/week';
+import type { MonthKey } from '@/domain/time/calendar';
 import { formatDate, formatTime, type Locale } from '@/domain/time/words';
 
 /** "4 min 12 s". */
@@ -13,7 +14,13 @@ export function formatSeconds(seconds: number): string {
 export const formatPercent = (percent: number | null): string => (percent === null ? '—' : `${percent}%`);
 
 // In English, to match titles such as "1,000 reps".
-export const formatCount = new Intl.NumberFormat('en').format;
+export const formatCount = (count: number): string => count.toLocaleString('en');
+
+/** "Jan". */
+export const nameMonth = (month: MonthKey, { tag }: Locale): string =>
+  new Intl.DateTimeFormat(tag, { month: 'short', timeZone: 'UTC', calendar: 'gregory' }).format(
+    Date.parse(`${month}-01`),
+  );
 
 /** "Won", "Rest day". */
 export const nameMark = (mark: MarkedDay['mark']): string =>

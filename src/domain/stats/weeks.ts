@@ -24,6 +24,10 @@ export const recentMondays = (today: LocalDate): LocalDate[] => mondaysFrom(firs
 export const mondaysOfMonth = (month: MonthKey, today: LocalDate): LocalDate[] =>
   mondaysFrom(mondayOf(`${month}-01`)).filter((monday) => monthOf(monday) <= month && monday <= today);
 
+/** A past week is Pro's to show. One from before history began holds nothing, so it isn't offered for sale. */
+export const needsPro = (monday: LocalDate, today: LocalDate, firstDate: LocalDate | null): boolean =>
+  firstDate !== null && monday >= mondayOf(firstDate) && monday < mondayOf(today);
+
 export const scoreWeek = (monday: LocalDate, mornings: readonly DatedOutcome[]): WeekScore => ({
   monday,
   percent: completion(weekOf(monday, mornings, [])),
