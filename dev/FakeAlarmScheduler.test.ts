@@ -271,6 +271,63 @@ describe.each(PHONES)('on %s', (_, platform, settings) => {
   });
 });
 
+describe('the plan for iOS', () => {
+  test.each([
+    ['a day that no other alarm joins', [1], 12, '07:30'],
+    ['a day that one joins, though the nearest has none', [2], 12, '07:40'],
+  ])('on Silent sounds to the end of %s', async (_, repeatDays, day, end) => {
+    const { ring, until } = await bedtime('ios', [{}, { id: 'b', time: '07:10', repeatDays }], {
+      silent: true,
+    });
+    ring.setApp('closed');
+    until(at('07:25', day));
+    expect(until(at(end, day)).longestSilence).toBe(0);
+  });
+
+  test('on Silent sounds for all of a morning whose weekday is given as single dates', async () => {
+    const { ring, until } = await bedtime('ios', [{ skipDate: '2027-01-18' }], { silent: true });
+    ring.setApp('closed');
+    expect(until(at('08:00')).heard).toBe(30 * MINUTE);
+  });
+
+  test('takes back the notifications of a skipped date once it is over', async () => {
+    const { ring, until, open } = await bedtime('ios', [{ skipDate: '2027-01-11' }], { olderIos: true });
+    until(at('22:00'));
+    await open();
+    ring.setApp('closed');
+    until(at('07:00', 12));
+    expect(until(at('07:30', 12)).longestSilence).toBeLessThan(SECOND);
+  });
+
+  test('comes back within 30 s of a swipe when the open app can’t be heard', async () => {
+    const { ring, until } = await bedtime('ios', [{}], { olderIos: true, mediaVolume: 0 });
+    until(at('07:01:02'));
+    ring.swipeAway();
+    expect(until(at('07:05')).longestSilence).toBeLessThanOrEqual(30 * SECOND);
+  });
+
+  test('leaves out a settled morning that lies beyond the next, after the clock went back by days', async () => {
+    const { ring, until, change, win } = await bedtime('ios');
+    change({ now: at('06:00', 13) });
+    until(at('07:01', 13));
+    await win();
+    change({ now: at('22:00') });
+    ring.setApp('closed');
+    until(at('08:00', 12));
+    expect(until(at('08:00', 13)).heard).toBe(0);
+  });
+
+  test('keeps no hold across a restart, whatever the clock says', async () => {
+    const { ring, until, change, open } = await bedtime('ios');
+    until(at('07:01'));
+    await ring.hold('quiet');
+    ring.reboot();
+    change({ now: at('06:00') });
+    await open();
+    expect(ring.sounding.level).toBe('full');
+  });
+});
+
 describe('what a platform makes impossible', () => {
   test.each([
     ['ios', {}, true, true],

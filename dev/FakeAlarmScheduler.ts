@@ -178,7 +178,9 @@ export class FakeAlarmScheduler implements AlarmScheduler {
   }
 
   swipeAway(reported = true) {
+    const runsStopIntent = reported && this.alert?.style === 'alarm';
     this.whileOn(() => this.system.swipeAway(reported));
+    if (runsStopIntent) this.world.afterStopIntent?.();
   }
 
   pressStop() {
@@ -229,7 +231,8 @@ export class FakeAlarmScheduler implements AlarmScheduler {
     });
   }
 
-  private get state(): RingState | null {
+  /** A new object after each step of the core. */
+  get state(): RingState | null {
     const { file } = this.system.handset;
     return typeof file === 'string' ? null : file;
   }

@@ -23,7 +23,7 @@ export interface Passage {
   rebooted: boolean;
   /** What the clock would read had nobody set it. */
   flowedTo: Instant;
-  /** Mornings whose set time the change of zone moved from the future into the past. */
+  /** Alarms whose next set time the change of zone moved from the future into the past. */
   overtaken: string[];
 }
 
@@ -36,6 +36,7 @@ export function passTime(draft: RingState, moment: Moment): Passage {
   const jump = Math.abs(byClock - elapsed);
   draft.steady += jump < JITTER ? byClock : elapsed;
   draft.seen = seenAt(moment);
+  if (rebooted) draft.hold = null;
 
   const flowedTo = jump < DRIFT ? moment.now : last.now + elapsed;
   const overtaken: string[] = [];
@@ -43,7 +44,7 @@ export function passTime(draft: RingState, moment: Moment): Passage {
     draft.alarms = draft.alarms.map(({ alarm, next }) => {
       const moved = next && { ...next, at: toInstant(next, moment.offsetAt) };
       if (!moved || moved.at > moment.now) return aim(draft, alarm, moment.now, moment.offsetAt);
-      if (next.at > moment.now) overtaken.push(morningId(alarm.id, next));
+      if (next.at > moment.now) overtaken.push(alarm.id);
       return { alarm, next: moved, leftOut: [] };
     });
   }
@@ -78,7 +79,7 @@ function meetSetTime(
 ) {
   const { at } = occurrence;
   // Nobody saw when the zone changed, so a set time that could have come round in the new zone did.
-  const movedPast = overtaken.includes(morningId(alarm.id, occurrence)) && (!unattended || at <= last.now);
+  const movedPast = overtaken.includes(alarm.id) && (!unattended || at <= last.now);
   const jumped = at > flowedTo || movedPast;
 
   if (permitted && last.permitted && unattended && !jumped) {
@@ -98,7 +99,7 @@ function ring(draft: RingState, alarm: SystemAlarm, occurrence: Occurrence, star
   loseOverdue(draft, startedAt);
   const id = morningId(alarm.id, occurrence);
   const rangEarly = draft.spent.includes(earlyMark(id));
-  spend(draft, id);
   if (findPending(draft, id)) return;
+  spend(draft, id);
   begin(draft, { morningId: rangEarly ? secondMorningId(id) : id, alarm, startedAt }, occurrence);
 }

@@ -148,6 +148,14 @@ export const WRITTEN_CASES: WrittenCase[] = [
     next: '01-12T10:00:00',
   },
   {
+    name: 'crossing the date line jumps over two set times, and the later one rings',
+    start: '2027-01-11T06:50-11:00',
+    zone: 'Pacific/Pago_Pago',
+    moves: [arm(), { zone: 'Pacific/Kiritimati' }],
+    journal: ['clockChange a 2027-01-11', 'rang a@2027-01-12T07:00 01-11T17:50:00'],
+    next: '01-12T17:00:00',
+  },
+  {
     name: 'flying west after a win does not ring again',
     start,
     moves: [arm(), atSeven, { settle: 'won' }, { zone: 'America/Los_Angeles' }, { wait: 4 * HOUR }],
@@ -239,6 +247,17 @@ export const WRITTEN_CASES: WrittenCase[] = [
     start,
     moves: [smart, awakeAt('06:40'), atSeven, { wait: HOUR }],
     journal: ['rang a@2027-01-11T07:00 01-11T11:40:00', 'lost a@2027-01-11T07:00 after 1800 s'],
+    next: TUESDAY,
+  },
+  {
+    name: 'a set time that added nothing to a lost early ring is still armed when the clock goes back',
+    start,
+    moves: [smart, awakeAt('06:40'), atSeven, { wait: HOUR }, { setClock: monday('06:59') }, atSeven],
+    journal: [
+      'rang a@2027-01-11T07:00 01-11T11:40:00',
+      'lost a@2027-01-11T07:00 after 1800 s',
+      'rang a@2027-01-11T07:00#2 01-11T12:00:00',
+    ],
     next: TUESDAY,
   },
   {

@@ -1,7 +1,6 @@
-import type { Occurrence } from '@/domain/alarms/occurrence';
 import type { Weekday } from '@/domain/time/calendar';
 import { DAY } from '@/domain/time/units';
-import type { Instant } from '@/domain/time/wallClock';
+import { type Instant, toInstant, type WallClock } from '@/domain/time/wallClock';
 import type { SystemAlarm } from '@/services/scheduler/AlarmScheduler';
 
 /** A wall-clock reading in milliseconds, counted as if the zone were UTC. */
@@ -31,7 +30,7 @@ export interface Access {
 export const usesAlarmKit = (throughSilent: boolean, access: Access): boolean =>
   access.alarmKit && (throughSilent || !access.notifications);
 
-export const localOf = ({ date, time }: Occurrence): Local => Date.parse(`${date}T${time}:00Z`);
+export const localOf = (wallClock: WallClock): Local => toInstant(wallClock, () => 0);
 
 /** The epoch fell on a Thursday. */
 export const weekdayAt = (local: Local): Weekday => ((Math.floor(local / DAY) + 4) % 7) as Weekday;

@@ -12,7 +12,7 @@ import { instantOf, type RingState } from '../state';
 
 import { type Access, type Alert, type Local, nextWeekly, type Trigger, usesAlarmKit } from './alert';
 import { type IosState, type Refire, RESTART_AFTER } from './refire';
-import { ALARM_KIT_RING, firstRings, secondHalf, steadyLocal, type Upcoming, upcomingOf } from './standing';
+import { ALARM_KIT_RING, firstRings, secondHalves, steadyLocal, type Upcoming, upcomingOf } from './standing';
 
 export const NOTIFICATION_LIMIT = 64;
 /** Later mornings' first rings come first, but never leave the nearest morning less than ten minutes. */
@@ -51,7 +51,7 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
   const localNow = now + offsetAt(now) * MINUTE;
   const onAlarmKit = ({ alarm }: Upcoming) => usesAlarmKit(alarm.ringThroughSilent, access);
   const upcoming = state.alarms
-    .map((armed) => upcomingOf(armed, offsetAt))
+    .map((armed) => upcomingOf(armed, state, offsetAt))
     .filter((morning) => morning !== null)
     .sort((a, b) => a.next.at - b.next.at);
 
@@ -65,12 +65,7 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
 
   const mornings = upcoming.filter((morning) => !addsNothing(state, morning));
   const loud = mornings.filter(onAlarmKit);
-  // An alarm that fires over a ringing one can mute both, so nothing of ours may be ringing at a set time.
-  loud.forEach((morning, index) => {
-    const crowded = (loud[index + 1]?.next.at ?? Infinity) < morning.next.at + MORNING_LENGTH;
-    const backup = crowded ? null : secondHalf(morning, localNow);
-    if (backup) alarms.push(backup);
-  });
+  alarms.push(...loud.flatMap((morning) => secondHalves(morning, loud, localNow)));
 
   const ring = currentRing(state) ?? testRing(state);
   const { refire } = state;
@@ -184,7 +179,7 @@ function chains(
     coveredUntil = Math.max(coveredUntil, next.at + MORNING_LENGTH);
 
     const following = daily || alerts.length >= room ? null : nextOccurrence(alarm, next.at, offsetAt);
-    if (!following) continue;
+    if (!following || morning.settled.includes(following.date)) continue;
     queue.push({ ...morning, next: following, local: steadyLocal(following, offsetAt) });
     queue.sort((a, b) => a.next.at - b.next.at);
   }

@@ -40,13 +40,18 @@ export function nextRefire(state: IosState, event: RingEvent, conditions: IosCon
 
   const awaited = last && last.at > steady ? last : null;
   const soon: Refire = { cause: 'due', at: Math.min(steady + ARMING_LEAD, awaited?.at ?? Infinity) };
-  // A second dismissal buys nothing.
-  if (event.kind === 'dismissed') return { cause: 'dismissal', at: awaited?.at ?? steady + REFIRE_DELAY };
+  const alarmKit = usesAlarmKit(ring.throughSilent, conditions);
+  if (event.kind === 'dismissed') {
+    // Notifications keep to the deadline's 30-second grid, and running code would hush one that came early.
+    const delay = (!alarmKit && (ring.endsAt - steady) % REFIRE_DELAY) || REFIRE_DELAY;
+    // A second dismissal buys nothing.
+    return { cause: 'dismissal', at: awaited?.at ?? steady + delay };
+  }
   if (event.kind === 'refire' || event.kind === 'left') return soon;
   if (awaited)
     return awaited.cause === 'dismissal' && ring.joinedAt <= awaited.at - REFIRE_DELAY ? awaited : soon;
 
   const startedAt = Math.max(ring.joinedAt, last?.at ?? ring.joinedAt);
-  const stale = usesAlarmKit(ring.throughSilent, conditions) && steady - startedAt >= RESTART_AFTER;
+  const stale = alarmKit && steady - startedAt >= RESTART_AFTER;
   return stale ? soon : { cause: 'due', at: startedAt };
 }

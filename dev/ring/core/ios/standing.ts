@@ -1,13 +1,14 @@
 import { type Occurrence, occurrencesAfter } from '@/domain/alarms/occurrence';
+import { morningId } from '@/domain/mornings/morningId';
 import { MORNING_LENGTH } from '@/domain/mornings/timing';
-import { type Weekday, weekdayOf, WEEKDAYS } from '@/domain/time/calendar';
+import { type LocalDate, type Weekday, weekdayOf, WEEKDAYS } from '@/domain/time/calendar';
 import { DAY, HOUR, MINUTE } from '@/domain/time/units';
-import type { OffsetAt } from '@/domain/time/wallClock';
+import { type OffsetAt, toInstant } from '@/domain/time/wallClock';
 import type { SystemAlarm } from '@/services/scheduler/AlarmScheduler';
 
-import type { Armed } from '../state';
+import type { Armed, RingState } from '../state';
 
-import { type Alert, type Local, localOf, nextWeekly, type Trigger } from './alert';
+import { type Alert, type Local, localOf, nextWeekly, type Trigger, weekdayAt } from './alert';
 
 /** Apple doesn't say how long an unanswered alarm rings. The Clock app's ring for this long. */
 export const ALARM_KIT_RING = 15 * MINUTE;
@@ -23,6 +24,8 @@ export interface Upcoming {
   local: Local | null;
   /** A repeat has no start date and no exceptions, so a weekday with a date to leave out is not among these. */
   repeating: Weekday[];
+  /** Later dates that have had their morning already. */
+  settled: LocalDate[];
 }
 
 export function steadyLocal(occurrence: Occurrence, offsetAt: OffsetAt): Local | null {
@@ -30,10 +33,24 @@ export function steadyLocal(occurrence: Occurrence, offsetAt: OffsetAt): Local |
   return occurrence.at + offsetAt(occurrence.at + MORNING_LENGTH) * MINUTE === local ? local : null;
 }
 
-export function upcomingOf({ alarm, next, leftOut }: Armed, offsetAt: OffsetAt): Upcoming | null {
+/** There are some only after the clock was set back by days. */
+function datesSpentAfter(alarm: SystemAlarm, next: Occurrence, spent: readonly string[]): LocalDate[] {
+  const [prefix, suffix, nextId] = [`${alarm.id}@`, `T${alarm.time}`, morningId(alarm.id, next)];
+  return spent
+    .filter((id) => id > nextId && id.startsWith(prefix) && id.endsWith(suffix))
+    .map((id) => id.slice(prefix.length, -suffix.length));
+}
+
+export function upcomingOf(
+  { alarm, next, leftOut }: Armed,
+  { seen, spent }: RingState,
+  offsetAt: OffsetAt,
+): Upcoming | null {
   if (!next) return null;
   const local = steadyLocal(next, offsetAt);
-  const excepted = leftOut.map(weekdayOf);
+  const ahead = leftOut.filter((date) => toInstant({ date, time: alarm.time }, offsetAt) > seen.now);
+  const settled = datesSpentAfter(alarm, next, spent);
+  const excepted = [...ahead, ...settled].map(weekdayOf);
   if (alarm.skipDate !== null && alarm.skipDate > next.date) excepted.push(weekdayOf(alarm.skipDate));
   if (local === null) excepted.push(weekdayOf(next.date));
   const days = alarm.date === null ? alarm.repeatDays : [];
@@ -42,6 +59,7 @@ export function upcomingOf({ alarm, next, leftOut }: Armed, offsetAt: OffsetAt):
     next,
     local,
     repeating: WEEKDAYS.filter((day) => days.includes(day) && !excepted.includes(day)),
+    settled,
   };
 }
 
@@ -58,7 +76,7 @@ export function firstRings(
   localNow: Local,
   offsetAt: OffsetAt,
 ): Alert[] {
-  const { alarm, next, repeating } = upcoming;
+  const { alarm, next, repeating, settled } = upcoming;
   const timeOfDay = localOf(next) % DAY;
   // A notification repeats on one weekday or on all of them.
   const together = repeating.length === WEEKDAYS.length || (alarmKit && repeating.length > 0);
@@ -68,28 +86,48 @@ export function firstRings(
   if (alarm.date !== null || alarm.repeatDays.some((day) => !repeating.includes(day))) {
     for (const occurrence of occurrencesAfter(alarm, next.at - 1, offsetAt)) {
       if (occurrence.at - next.at > DATED_SPAN) break;
-      if (repeating.includes(weekdayOf(occurrence.date))) continue;
+      if (repeating.includes(weekdayOf(occurrence.date)) || settled.includes(occurrence.date)) continue;
       triggers.push(single(occurrence, steadyLocal(occurrence, offsetAt), alarmKit, localNow));
     }
   }
   return triggers.map((trigger) => ({ role: 'ring', alarm, trigger }));
 }
 
+/** Whether an alarm comes due during the morning that begins at a reading of the clock. */
+function joins({ alarm, next }: Upcoming, begins: Local): boolean {
+  const first = localOf(next);
+  const due = begins < first ? first : first + Math.floor((begins - first) / DAY + 1) * DAY;
+  if (due >= begins + MORNING_LENGTH) return false;
+  if (alarm.date !== null) return due === first;
+  const skipped = alarm.skipDate !== null && due === localOf({ date: alarm.skipDate, time: alarm.time });
+  return !skipped && alarm.repeatDays.includes(weekdayAt(due));
+}
+
 /**
- * The AlarmKit alarm that takes over halfway through an unanswered morning. It is never a fixed instant, which
- * after a flight would ring in the night.
+ * The AlarmKit alarms that take over halfway through an unanswered morning. None is a fixed instant, which after a
+ * flight would ring in the night. An alarm that fires over a ringing one can mute both, so a morning that one of
+ * the `loud` alarms joins gets none.
  */
-export function secondHalf({ alarm, local, repeating }: Upcoming, localNow: Local): Alert | null {
-  if (local === null) return null;
-  const start = local + ALARM_KIT_RING;
-  if (alarm.date !== null) {
-    return start - localNow < DAY ? { role: 'refire', alarm, trigger: { kind: 'once', local: start } } : null;
-  }
-  const timeOfDay = start % DAY;
-  const pastMidnight = timeOfDay < ALARM_KIT_RING ? 1 : 0;
+export function secondHalves(morning: Upcoming, loud: readonly Upcoming[], localNow: Local): Alert[] {
+  const { alarm, next, local, repeating } = morning;
+  const first = localOf(next);
+  // Daylight saving can bring two set times together that the clock keeps apart.
+  const nextIsJoined = loud.some(
+    (other) => other.next.at > next.at && other.next.at < next.at + MORNING_LENGTH,
+  );
+  const isAlone = (begins: Local) =>
+    !(begins === first && nextIsJoined) && !loud.some((other) => joins(other, begins));
+
+  const triggers: Trigger[] = [];
+  const start = first + ALARM_KIT_RING;
+  const isSingle = local !== null && !repeating.includes(weekdayAt(first));
+  if (isSingle && start - localNow < DAY && isAlone(first)) triggers.push({ kind: 'once', local: start });
+
   const days = repeating
-    .map((day) => ((day + pastMidnight) % 7) as Weekday)
+    .map((day) => nextWeekly(first % DAY, [day], localNow - LONGEST_CLOCK_SHIFT - ALARM_KIT_RING))
     // Not for a morning that has begun, since it may be won already.
-    .filter((day) => nextWeekly(timeOfDay, [day], localNow - LONGEST_CLOCK_SHIFT) >= start);
-  return days.length > 0 ? { role: 'refire', alarm, trigger: { kind: 'weekly', timeOfDay, days } } : null;
+    .filter((begins) => begins >= first && isAlone(begins))
+    .map((begins) => weekdayAt(begins + ALARM_KIT_RING));
+  if (days.length > 0) triggers.push({ kind: 'weekly', timeOfDay: start % DAY, days });
+  return triggers.map((trigger) => ({ role: 'refire', alarm, trigger }));
 }
