@@ -33,6 +33,15 @@ describe.each(['ios', 'android'])('on %s, the bedtime lock', (platform) => {
     expect(await shieldedAt('11T07:06')).toBe(false);
   });
 
+  it('ends with an early ring’s morning, though another alarm’s lock overlaps it', async () => {
+    await phone.addAlarm({ time: '07:40', smartWakeMinutes: 45, bedtimeLockAt: '23:00' });
+    phone.sleepReader.samples = [{ start: january('11T06:00'), end: january('11T07:05'), stage: 'awake' }];
+    // Only Android can ring early with the app closed.
+    if (platform === 'android') await phone.kill();
+    expect(await shieldedAt('11T07:34')).toBe(true);
+    expect(await shieldedAt('11T07:35')).toBe(false);
+  });
+
   it('lifts when Pro is refunded', async () => {
     expect(await shieldedAt('10T23:00')).toBe(true);
     phone.billing.refund();

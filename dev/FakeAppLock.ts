@@ -1,5 +1,5 @@
-import { type LockConfig, lockInForce, lockSpan } from '@/domain/pro/bedtimeLock';
-import type { Instant } from '@/domain/time/wallClock';
+import { type LockConfig, lockInForce, type LockSpan, lockSpan } from '@/domain/pro/bedtimeLock';
+import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
 import type { AppLock } from '@/services/appLock/AppLock';
 import type { Clock } from '@/services/clock/Clock';
 
@@ -29,6 +29,19 @@ const ALL_APPS = DISTRACTING_APPS.map(({ id }) => id);
 export const selectionToken = (apps: readonly DistractingAppId[]): string | null => apps.join(',') || null;
 
 const appsIn = (token: string | null) => ALL_APPS.filter((id) => token?.split(',').includes(id));
+
+/** Ends a morning's lock at its deadline, if Smart Wake has made that sooner than was planned. */
+export const shortened = (
+  locks: readonly LockConfig[],
+  morningId: string,
+  deadline: Instant,
+  offsetAt: OffsetAt,
+) =>
+  locks.map((lock) =>
+    morningId.endsWith(`@${lock.endAt}`) && deadline < lockSpan(lock, offsetAt).end
+      ? { ...lock, endAt: toIso(deadline) }
+      : lock,
+  );
 
 export class FakeAppLock implements AppLock {
   available: boolean;
@@ -64,6 +77,12 @@ export class FakeAppLock implements AppLock {
     this.locks = locks;
   }
 
+  /** Android's ring calls this, since it can ring early with the app closed. */
+  endBy(morningId: string, deadline: Instant): void {
+    const locks = shortened(this.locks, morningId, deadline, this.clock.offsetAt);
+    if (locks.some((lock, index) => lock !== this.locks[index])) this.locks = locks;
+  }
+
   isShielded(app: DistractingAppId): boolean {
     return appsIn(this.inForce()?.appSelectionToken ?? null).includes(app);
   }
@@ -72,6 +91,12 @@ export class FakeAppLock implements AppLock {
   shieldedUntil(): Instant | null {
     const lock = this.inForce();
     return lock && lockSpan(lock, this.clock.offsetAt).end;
+  }
+
+  /** When apps are shielded. */
+  spans(): LockSpan[] {
+    if (!this.available || !this.isPermitted()) return [];
+    return this.locks.map((lock) => lockSpan(lock, this.clock.offsetAt));
   }
 
   save(): SavedAppLock {

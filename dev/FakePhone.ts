@@ -97,7 +97,15 @@ export class FakePhone {
     this.storage = new FakeStorage(clock, platform, start.disk);
     this.scheduler = new FakeAlarmScheduler(
       platform,
-      { now, monotonic, offsetAt, granted, readSleep: () => this.sleepReader.read() },
+      {
+        now,
+        monotonic,
+        offsetAt,
+        granted,
+        readSleep: () => this.sleepReader.read(),
+        endLockBy: (morningId, deadline) => this.appLock.endBy(morningId, deadline),
+        afterStopIntent: () => this.widgets.syncActivities(true),
+      },
       start.scheduler,
     );
     this.widgets = new FakeWidgets(
@@ -332,7 +340,7 @@ export class FakePhone {
   }
 
   private async timeChanged(): Promise<void> {
-    if (this.on) this.scheduler.timeChanged();
+    this.scheduler.timeChanged();
     await this.settle();
   }
 }

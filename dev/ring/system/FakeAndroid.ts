@@ -3,7 +3,8 @@ import type { Instant } from '@/domain/time/wallClock';
 import type { Obstacle, Readiness, SystemAlarm } from '@/services/scheduler/AlarmScheduler';
 
 import { planAndroid, type ServiceRing, VOLUME_FLOOR } from '../core/androidPlan';
-import type { RingEvent } from '../core/state';
+import { deadlineOf } from '../core/mornings';
+import { instantOf, type RingEvent } from '../core/state';
 import { step } from '../core/step';
 
 import { FakeSystem, TICK } from './FakeSystem';
@@ -87,6 +88,9 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
     held.notificationShown = plan.ring !== null;
     this.keepVolume();
     this.setTimer(plan.ring || handset.app === 'foreground' ? plan.tickInMs : null);
+    for (const morning of state.pending) {
+      this.world.endLockBy?.(morning.morningId, instantOf(state, deadlineOf(morning)));
+    }
     if (plan.readSleep) this.readSleep();
   }
 

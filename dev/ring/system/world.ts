@@ -11,6 +11,10 @@ export interface RingWorld {
   granted: (name: 'alarms' | 'notifications') => boolean;
   /** What the health store would return now: nothing when it is denied, locked or late. */
   readSleep: () => SleepSample[];
+  /** Android's ring tells the bedtime lock of each pending morning's deadline. */
+  endLockBy?: (morningId: string, deadline: Instant) => void;
+  /** AlarmKit's Stop intent ends by bringing the live activities up to date. */
+  afterStopIntent?: () => void;
 }
 
 export interface RingSettings {
