@@ -1,11 +1,10 @@
-import { ALARM_LIMIT } from '../alarms/alarm';
 import type { UpcomingRing } from '../alarms/upcoming';
 import { performedMission } from '../missions/missionRun';
 import { isPending, type Morning } from '../mornings/morning';
 import { MORNING_LENGTH } from '../mornings/timing';
 import { shownStreak, type Situation } from '../Situation';
 import { HOUR } from '../time/units';
-import type { Instant } from '../time/wallClock';
+import { type Instant, toIso } from '../time/wallClock';
 import { LOST_CARD, outcomeCard, ringingCard } from './cards';
 import type { Deck } from './Deck';
 import type { MorningSpan } from './format';
@@ -17,20 +16,33 @@ export const OUTCOME_LENGTH = 2 * HOUR;
 export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Situation): Instant =>
   deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
 
-function knownOutcomes(situation: Situation, deck: Deck): MorningSpan[] {
-  return situation.mornings
-    .slice(-ALARM_LIMIT)
-    .map((morning) => ({
-      result: morning.outcome === 'pending' ? ('lost' as const) : morning.outcome,
-      at: morning.settledAt ? Date.parse(morning.settledAt) : deadlineOf(morning, situation),
-    }))
-    .filter(({ at }) => at + OUTCOME_LENGTH > situation.now)
-    .sort((a, b) => a.at - b.at)
-    .map(({ result, at }) => ({
-      from: fixedMoment(at),
-      until: fixedMoment(at + OUTCOME_LENGTH),
-      card: deck.place(outcomeCard(result, shownStreak(situation).current)),
-    }));
+/** By the clock. Once it has been set back, an outcome that is known can fall after one that is still to come. */
+function outcomeSpans(
+  situation: Situation,
+  rings: readonly UpcomingRing[],
+  deck: Deck,
+  staleAt: Instant,
+): MorningSpan[] {
+  const lost = deck.place(LOST_CARD);
+  const since = toIso(situation.now - OUTCOME_LENGTH);
+  const until = toIso(staleAt);
+  const known = situation.mornings
+    .filter(({ settledAt }) => settledAt === null || (settledAt > since && settledAt < until))
+    .map((morning) => {
+      const at = morning.settledAt ? Date.parse(morning.settledAt) : deadlineOf(morning, situation);
+      const result = morning.outcome === 'pending' ? 'lost' : morning.outcome;
+      const card = deck.place(outcomeCard(result, shownStreak(situation).current));
+      return { at, span: { from: fixedMoment(at), until: fixedMoment(at + OUTCOME_LENGTH), card } };
+    });
+  const coming = rings.map((ring) => ({
+    at: ring.at + MORNING_LENGTH,
+    span: {
+      from: wallMoment(ring, MORNING_LENGTH),
+      until: wallMoment(ring, MORNING_LENGTH + OUTCOME_LENGTH),
+      card: lost,
+    },
+  }));
+  return [...known, ...coming].sort((a, b) => a.at - b.at).map(({ span }) => span);
 }
 
 function ringSpans(situation: Situation, rings: readonly UpcomingRing[], deck: Deck): MorningSpan[] {
@@ -63,15 +75,7 @@ export function morningSpans(
   situation: Situation,
   rings: readonly UpcomingRing[],
   deck: Deck,
+  staleAt: Instant,
 ): MorningSpan[] {
-  const lost = deck.place(LOST_CARD);
-  return [
-    ...knownOutcomes(situation, deck),
-    ...rings.map((ring) => ({
-      from: wallMoment(ring, MORNING_LENGTH),
-      until: wallMoment(ring, MORNING_LENGTH + OUTCOME_LENGTH),
-      card: lost,
-    })),
-    ...ringSpans(situation, rings, deck).reverse(),
-  ];
+  return [...outcomeSpans(situation, rings, deck, staleAt), ...ringSpans(situation, rings, deck).reverse()];
 }

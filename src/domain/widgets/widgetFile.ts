@@ -103,7 +103,7 @@ export function widgetFile(situation: Situation): WidgetFile {
     },
     cards: deck.cards,
     rings: wordRings(rings, today, situation, deck),
-    mornings: morningSpans(situation, sounding, deck),
+    mornings: morningSpans(situation, sounding, deck, staleAt),
     days: daySpans(situation, { dates, rings, sounding }),
     staleFrom: wallMoment(midnight(staleDate)),
   };

@@ -17,6 +17,8 @@ import { reopenMonthsFor } from './recentMonths';
 import { showMornings } from './showMornings';
 import { withBackups } from './systemAlarms';
 
+export const RETRY_DELAY = 10 * SECOND;
+
 /** Brings the state up to what the ring has done. Resolves with the scheduler's report, or null if it gave none. */
 export async function catchUp(context: Context): Promise<RingReport | null> {
   const { clock, scheduler } = context.services;
@@ -76,15 +78,22 @@ function replay(
   return current;
 }
 
-/** The scheduler keeps the deadlines. The clock stands in only for a morning that the scheduler has forgotten. */
+/**
+ * The scheduler keeps the deadlines. The clock may have been set, so it stands in only for a morning that the
+ * scheduler has forgotten, or once the scheduler has had a second chance to answer.
+ */
 function loseOverdue({ get, services: { clock } }: Context, replayed: Mornings, report: RingReport | null) {
   const now = clock.now();
   const monotonic = clock.monotonic();
-  const deadlineOf = ({ id, rangAt }: Morning) =>
-    get().deadlines[id] ??
-    monotonic +
-      (report?.pending.find((pending) => pending.morningId === id)?.remainingMs ??
-        MORNING_LENGTH - Math.max(0, now - Date.parse(rangAt)));
+  const deadlineOf = ({ id, rangAt }: Morning) => {
+    const known = get().deadlines[id];
+    const left = report?.pending.find((pending) => pending.morningId === id)?.remainingMs;
+    // Two reports of one deadline differ by the moment that each took to arrive.
+    if (left !== undefined)
+      return known && Math.abs(monotonic + left - known) < SECOND ? known : monotonic + left;
+    const byClock = MORNING_LENGTH - Math.max(0, now - Date.parse(rangAt));
+    return known ?? monotonic + (report ? byClock : Math.max(byClock, RETRY_DELAY));
+  };
 
   let current = replayed;
   const deadlines: AppState['deadlines'] = {};

@@ -1,17 +1,14 @@
 import { withNotice } from '@/domain/notice';
 import { bedtimeLocks } from '@/domain/pro/bedtimeLock';
-import { SECOND } from '@/domain/time/units';
 import { widgetFile } from '@/domain/widgets/widgetFile';
 import type { RingReport } from '@/services/scheduler/AlarmScheduler';
 
 import type { Context } from '../Context';
 import { flush } from '../persistence/save';
 import { situationOf } from '../selectors';
-import { catchUp } from './catchUp';
+import { catchUp, RETRY_DELAY } from './catchUp';
 import { closeOldMonths } from './recentMonths';
 import { armAlarms } from './systemAlarms';
-
-const RETRY_DELAY = 10 * SECOND;
 
 const succeeds = (work: Promise<unknown>) =>
   work.then(
