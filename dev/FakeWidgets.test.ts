@@ -171,6 +171,34 @@ describe('on iOS', () => {
     expect(phone.shows()).toEqual(['7:00 AM · Gym']);
   });
 
+  test('from the background it leaves a Tonight that has turned into Morning', async () => {
+    const phone = widgetsOn();
+    await phone.open(evening('07T23:45'));
+    phone.inForeground = false;
+    await phone.open(ringing);
+    expect(phone.shows()).toEqual(['Win your morning']);
+    await phone.open(afterResult(ringing, 'lost', 30 * MINUTE));
+    expect(phone.shows()).toEqual([]);
+  });
+
+  test.each([
+    ['Stop starts Morning', {}, true, 'morning'],
+    ['a swipe that iOS doesn’t report starts nothing', {}, false, 'tonight'],
+    ['clearing a notification starts nothing', { olderIos: true }, true, 'tonight'],
+  ])('with the app closed, %s', async (_, settings, reported, kind) => {
+    const phone = await phoneOn(11, 'ios');
+    phone.scheduler.change(settings);
+    await phone.addAlarm(DAILY);
+    await phone.forceQuit();
+    await phone.advanceTo(jan(11, '07:00'));
+    for (let ring = 0; ring < 2; ring++) {
+      expect(phone.scheduler.alert).not.toBeNull();
+      await phone.swipeAway(reported);
+      expect(phone.widgets.activities()).toMatchObject([{ content: { kind } }]);
+      await phone.advanceBy(MINUTE);
+    }
+  });
+
   test('Morning replaces Tonight, counts the reps, shows the result and leaves', async () => {
     const phone = widgetsOn();
     await phone.open(evening('07T21:00'));

@@ -73,11 +73,16 @@ export class FakeWidgets implements Widgets {
 
   async publish(json: string): Promise<void> {
     if (json !== this.json) this.change({ json, writes: this.writes + 1 });
+    this.syncActivities(this.host.inForeground());
+  }
+
+  /** AlarmKit's Stop runs this too, with the app closed, and may start one. */
+  syncActivities(canStart: boolean): void {
     if (this.host.platform() === 'android') return;
     const now = this.host.now();
     const shown = this.activities();
     const wanted = wantedActivities(this.timeline(), now);
-    const scene = { now, wanted, shown, started: this.state.startedKeys, canStart: this.host.inForeground() };
+    const scene = { now, wanted, shown, started: this.state.startedKeys, canStart };
     for (const step of planActivities(scene)) {
       this.change({
         ...this.afterStep(step),

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Backdrop } from './parts/Backdrop';
+import { inkOf } from './parts/ink';
 import { layout } from './parts/layout';
 import { Line } from './parts/Line';
 import { Streak } from './parts/Streak';
 import { Summary } from './parts/Summary';
 import { Tap } from './parts/Tap';
-import { inkOf, Title } from './parts/Title';
+import { Title } from './parts/Title';
 import { Week } from './parts/Week';
 import { countdownText } from './systemTime';
 import type { WidgetProps } from './useWidgets';
@@ -15,19 +16,24 @@ interface HomeWidgetProps extends WidgetProps {
   wide?: boolean;
 }
 
+interface CardWidgetProps extends HomeWidgetProps {
+  backdrop?: boolean;
+}
+
 /** Small and medium on iOS, which are 2×2 and 4×2 on Android. */
-export function CardWidget({ wide = false, ...props }: HomeWidgetProps) {
+export function CardWidget({ wide = false, backdrop = true, ...props }: CardWidgetProps) {
   const { entry, onOpen } = props;
   const ringing = entry.card.state === 'ringing';
+  const ink = inkOf(entry.card, backdrop);
   return (
     <Tap
       name={`${wide ? 'Medium' : 'Small'} widget. ${entry.spoken}`}
       onPress={() => onOpen(entry.link)}
       style={[styles.widget, styles.card]}
     >
-      <Backdrop kind={ringing ? 'ringing' : 'scene'} />
-      <Summary {...props} wide={wide} />
-      {wide && !ringing && <Week entry={entry} />}
+      {backdrop && <Backdrop kind={ringing ? 'ringing' : 'scene'} />}
+      <Summary {...props} ink={ink} wide={wide} />
+      {wide && !ringing && <Week entry={entry} ink={ink} />}
     </Tap>
   );
 }
@@ -37,7 +43,7 @@ export function StripWidget({ wide = false, ...props }: HomeWidgetProps) {
   const { entry, onOpen } = props;
   const { card } = entry;
   const ringing = card.state === 'ringing';
-  const color = inkOf(card);
+  const ink = inkOf(card, true);
   return (
     <Tap
       name={`${wide ? 'Wide' : 'Narrow'} one-row widget. ${entry.spoken}`}
@@ -46,11 +52,11 @@ export function StripWidget({ wide = false, ...props }: HomeWidgetProps) {
     >
       <Backdrop kind={ringing ? 'ringing' : 'plain'} />
       <View style={layout.fill}>
-        <Title card={card} size={card.state === 'next' ? 24 : 16} />
+        <Title card={card} ink={ink} size={card.state === 'next' ? 22 : 16} />
         <View style={layout.row}>
           {!ringing && <Line size={12}>{entry.day ?? card.detail}</Line>}
           {(ringing || wide) && (
-            <Line ticks size={12} color={color}>
+            <Line ticks size={12} color={ink.text}>
               {countdownText(props)}
             </Line>
           )}
@@ -58,8 +64,8 @@ export function StripWidget({ wide = false, ...props }: HomeWidgetProps) {
       </View>
       {wide && (
         <View style={styles.side}>
-          <Streak entry={entry} />
-          <Line size={12} color={color}>
+          <Streak streak={entry.streak} color={ink.streak} />
+          <Line size={12} color={ink.text}>
             {card.state === 'next' ? card.detail : (card.action ?? entry.footer)}
           </Line>
         </View>

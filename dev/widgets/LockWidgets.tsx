@@ -19,6 +19,7 @@ export function LockWidgets(surface: SurfaceProps) {
   const { card, streak } = entry;
   const isNext = card.state === 'next';
   const icon = isNext ? ICONS.alarm : card.icon;
+  const worded = icon === ICONS.alarm;
   const open = () => onOpen(entry.link);
   return (
     <View style={[layout.centred, styles.pair]}>
@@ -35,12 +36,13 @@ export function LockWidgets(surface: SurfaceProps) {
         </Line>
       </Tap>
       <Tap name={`Circular widget. ${entry.spoken}`} onPress={open} style={[layout.centred, styles.circular]}>
-        <Glyph icon={icon} size={isNext ? 14 : 26} />
-        {isNext && (
-          <Line size={16} weight="bold">
-            {card.title}
-          </Line>
-        )}
+        <Glyph icon={icon} size={worded ? 14 : 26} />
+        {worded &&
+          card.title.split(' ').map((word) => (
+            <Line key={word} size={isNext ? 16 : 12} weight="bold">
+              {word}
+            </Line>
+          ))}
         {streak > 0 && (
           <View style={styles.streak}>
             <Glyph icon={ICONS.streak} size={12} />

@@ -5,6 +5,7 @@ import { widgetColors } from '@/constants/widgetArt';
 import { widgetFile } from '@/domain/widgets/widgetFile';
 
 import { FakeWidgets, type SavedWidgets } from '../FakeWidgets';
+import { BareWidgets } from './BareWidgets';
 import { DynamicIsland } from './DynamicIsland';
 import { CardWidget, StripWidget } from './HomeWidget';
 import { InlineWidget } from './InlineWidget';
@@ -59,6 +60,14 @@ function Families({ ios, android }: SceneProps) {
   );
 }
 
+function Modes({ ios }: SceneProps) {
+  return (
+    <View style={styles.row}>
+      <BareWidgets {...ios} />
+    </View>
+  );
+}
+
 function Activities({ ios, android }: SceneProps) {
   return (
     <View style={styles.row}>
@@ -91,6 +100,12 @@ export function WidgetGallery() {
       title: 'Widgets',
       forms: 'Small, medium, the three lock-screen families, and Android’s 4×1 and 2×1',
       Row: Families,
+      rows: played,
+    },
+    {
+      title: 'StandBy and tinted',
+      forms: 'StandBy by day and in the dark, and small and medium on a tinted home screen',
+      Row: Modes,
       rows: played,
     },
     {

@@ -35,6 +35,10 @@ function needsRenewal({ ended, startedAt }: ShownActivity, content: LiveContent,
   return ended || (startedAt + ACTIVE_LIMIT < neededUntil && now + ACTIVE_LIMIT >= neededUntil);
 }
 
+function hasBecomeMorning({ ended, content: { kind, until, after } }: ShownActivity, now: Instant): boolean {
+  return kind === 'tonight' && !ended && until <= now && now < (after.countdownTo ?? until);
+}
+
 /** The steps that make what iOS shows equal what is wanted, removals first. */
 export function planActivities({ now, wanted, shown, started, canStart }: ActivityScene): ActivityStep[] {
   const steps: ActivityStep[] = [];
@@ -51,6 +55,9 @@ export function planActivities({ now, wanted, shown, started, canStart }: Activi
       if (!equal(same.content, content)) steps.push({ action: 'update', id: same.id, content });
     } else if (canStart && (same || !started.includes(content.key))) {
       steps.push({ action: 'start', content });
+    } else if (!canStart && content.kind === 'morning') {
+      const tonight = shown.find((activity) => hasBecomeMorning(activity, now));
+      if (tonight) kept.add(tonight.id);
     }
   }
   const removals = shown

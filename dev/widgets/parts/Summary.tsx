@@ -1,24 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
 import { widgetColors } from '@/constants/widgetArt';
-import type { WidgetState } from '@/domain/widgets/format';
 
 import { countdownText } from '../systemTime';
 import type { WidgetProps } from '../useWidgets';
 import { Glyph } from './Glyph';
+import type { InkProps } from './ink';
 import { layout } from './layout';
 import { Line } from './Line';
 import { Streak } from './Streak';
 import { Title } from './Title';
 
-const TINTS: Partial<Record<WidgetState, string>> = {
-  ringing: widgetColors.onMorning,
-  won: widgetColors.gold,
-  silent: widgetColors.warning,
-};
+interface SummaryProps extends WidgetProps, InkProps {
+  wide: boolean;
+}
 
-function NextAlarm(props: WidgetProps) {
-  const { entry } = props;
+function NextAlarm(props: SummaryProps) {
+  const { entry, ink } = props;
   const { card } = entry;
   return (
     <View style={layout.fill}>
@@ -26,10 +24,10 @@ function NextAlarm(props: WidgetProps) {
         <Line size={11} color={widgetColors.softText} capitals>
           {entry.day}
         </Line>
-        <Streak entry={entry} />
+        <Streak streak={entry.streak} color={ink.streak} />
       </View>
       <View style={styles.time}>
-        <Title card={card} size={40} />
+        <Title card={card} ink={ink} size={40} />
       </View>
       <Line ticks>{countdownText(props)}</Line>
       <Line color={widgetColors.softText}>{card.label}</Line>
@@ -41,33 +39,29 @@ function NextAlarm(props: WidgetProps) {
   );
 }
 
-interface SummaryProps extends WidgetProps {
-  wide: boolean;
-}
-
 /** All of a small widget, and the left half of a medium one. */
 export function Summary(props: SummaryProps) {
-  const { entry, wide } = props;
+  const { entry, ink, wide } = props;
   const { card } = entry;
   if (card.state === 'next') return <NextAlarm {...props} />;
 
-  const tint = TINTS[card.state] ?? widgetColors.softText;
+  const { tint } = ink;
   return (
     <View style={layout.fill}>
       <View style={[layout.spread, styles.head]}>
         <Glyph icon={card.icon} size={28} color={tint} />
-        <Streak entry={entry} />
+        <Streak streak={entry.streak} color={ink.streak} />
       </View>
-      <Title card={card} size={card.action ? 22 : 20} />
+      <Title card={card} ink={ink} size={card.action ? 22 : 20} />
       {card.action ? (
         <>
           <View style={layout.spread}>
-            <Line weight="semibold" color={tint} ticks>
+            <Line weight="semibold" color={ink.text} ticks>
               {countdownText(props)}
             </Line>
-            {wide && <Line color={tint}>{card.detail}</Line>}
+            {wide && <Line color={ink.text}>{card.detail}</Line>}
           </View>
-          <View style={[layout.centred, styles.foot, styles.action]}>
+          <View style={[layout.centred, styles.foot, styles.action, { backgroundColor: ink.button }]}>
             <Line size={14} weight="semibold">
               {card.action}
             </Line>
@@ -89,5 +83,5 @@ const styles = StyleSheet.create({
   head: { marginBottom: 4 },
   time: { marginTop: 3 },
   foot: { marginTop: 'auto' },
-  action: { height: 38, borderRadius: 12, backgroundColor: widgetColors.onMorning },
+  action: { height: 38, borderRadius: 12 },
 });

@@ -5,17 +5,20 @@ import { ICONS, type WidgetIcon } from '@/domain/widgets/format';
 
 import type { WidgetProps } from '../useWidgets';
 import { Glyph } from './Glyph';
+import type { InkProps } from './ink';
 import { layout } from './layout';
 import { Line } from './Line';
 
-const MARKS: Record<string, { icon: WidgetIcon; color: string }> = {
-  w: { icon: ICONS.tick, color: widgetColors.onMorning },
+const MARKS: Record<string, { icon: WidgetIcon; color?: string }> = {
+  w: { icon: ICONS.tick },
   l: { icon: ICONS.cross, color: widgetColors.warning },
   s: { icon: ICONS.skipped, color: widgetColors.text },
   r: { icon: ICONS.night, color: widgetColors.text },
 };
 
-export function Week({ entry: { week, footer } }: Pick<WidgetProps, 'entry'>) {
+interface WeekProps extends InkProps, Pick<WidgetProps, 'entry'> {}
+
+export function Week({ entry: { week, footer }, ink }: WeekProps) {
   if (!week) return null;
   return (
     <View style={styles.week}>
@@ -25,8 +28,8 @@ export function Week({ entry: { week, footer } }: Pick<WidgetProps, 'entry'>) {
       <View style={styles.days}>
         {[...week.marks].map((letter, index) => (
           <View key={index} style={styles.day}>
-            <View style={[layout.centred, styles.dot, letter === 'w' && styles.won]}>
-              {MARKS[letter] && <Glyph size={12} {...MARKS[letter]} />}
+            <View style={[layout.centred, styles.dot, letter === 'w' && { backgroundColor: ink.wonDay }]}>
+              {MARKS[letter] && <Glyph size={12} color={ink.wonTick} {...MARKS[letter]} />}
             </View>
             <Line size={11} color={widgetColors.softText}>
               {week.initials[index]}
@@ -44,5 +47,4 @@ const styles = StyleSheet.create({
   days: { flexDirection: 'row', justifyContent: 'space-between' },
   day: { width: '13%', alignItems: 'center', gap: 4 },
   dot: { width: '100%', aspectRatio: 1, borderRadius: 99, backgroundColor: widgetColors.faint },
-  won: { backgroundColor: widgetColors.morning },
 });
