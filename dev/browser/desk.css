@@ -96,11 +96,12 @@ html {
 
 @media (max-width: 1199px) {
   .framed {
-    grid-template: 'handset guide' auto 'handset controls' minmax(0, 1fr) / auto 340px;
+    grid-template: 'handset guide' auto 'handset controls' minmax(0, 1fr) / auto minmax(0, 340px);
+    padding-inline: 10px;
   }
 }
 
-@media (max-width: 819px) {
+@media (max-width: 719px) {
   .framed {
     grid-template: 'handset' 100% 'guide' max-content 'controls' max-content / 450px;
   }
