@@ -27,7 +27,7 @@ export function Benefits({ benefits }: BenefitsProps) {
               {title}
             </Text>
             {caveat ? (
-              <Text preset="caption" size={13} maxScale={1.5} color={colors.softText}>
+              <Text size={13} maxScale={1.5}>
                 {caveat}
               </Text>
             ) : null}

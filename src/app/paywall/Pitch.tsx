@@ -26,7 +26,7 @@ export function Pitch() {
   const { appLock } = useServices();
   return (
     <View style={styles.pitch}>
-      <Sunrise low rising sun={60} sunAt={0.82} hills={26} />
+      <Sunrise low rising sun={42} sunAt={0.84} hills={18} />
       <Text role="heading" preset="hero">
         Daywon{' '}
         <Text preset="hero" color={colors.gold}>
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     marginBottom: -space.hair,
     paddingHorizontal: space.margin,
     paddingTop: space.hair,
-    paddingBottom: 56,
+    paddingBottom: 50,
   },
 });
