@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+// Compiling this takes long on a cold cache, which must not count against the first test's time limit.
+import '@/app/navigation/Navigator';
 import type { Alarm } from '@/domain/alarms/alarm';
 import { PRODUCT_IDS } from '@/services/billing/productIds';
 import type { Services } from '@/services/Services';

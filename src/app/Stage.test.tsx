@@ -62,7 +62,7 @@ test('neither the back button nor a link leaves a pending morning', async () => 
   await ring();
   await press(/^Start mission/);
 
-  for (const _ of ['from the mission', 'from Ringing']) {
+  for (let presses = 0; presses < 2; presses++) {
     expect([...handlers].reverse().some((handler) => handler())).toBe(true);
     await phone.settle();
     expect(screen.getByText('Start mission')).toBeOnTheScreen();

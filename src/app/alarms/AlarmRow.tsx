@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -30,7 +31,14 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
   const { setEnabled } = useActions();
   const locale = useLocale();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
-  const { attempt, refusal } = useAttempt();
+  const { attempt, refusal, clearRefusal } = useAttempt();
+  // A clash is about the other alarms as they were.
+  const alarms = useAppState((state) => state.alarms);
+  const [judged, setJudged] = useState(alarms);
+  if (judged !== alarms) {
+    setJudged(alarms);
+    clearRefusal();
+  }
   const skip = useSkipNext(alarm, attempt, onAsk);
 
   const mission = asEntitled(alarm, isPro);

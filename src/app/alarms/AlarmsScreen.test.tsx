@@ -64,13 +64,15 @@ test('a failed read never looks like an empty list', async () => {
   expect(screen.queryByText('No alarms yet')).toBeNull();
 });
 
-test('switching on an alarm that clashes is refused on its row', async () => {
+test('switching on an alarm that clashes is refused on its row, until the cause has gone', async () => {
   const { phone, press } = await renderDaywon();
   await phone.addAlarm({ ...WEEKDAYS, label: 'Work' });
   await phone.addAlarm({ ...WEEKDAYS, label: 'Gym', enabled: false });
   await press(/Gym/, 'switch');
   expect(screen.getByRole('switch', { name: /Gym/ })).not.toBeChecked();
   expect(screen.getByText(/“Work” already rings on Monday/)).toBeOnTheScreen();
+  await press(/Work/, 'switch');
+  expect(screen.queryByText(/already rings/)).toBeNull();
 });
 
 test('Skip next warns when it would end a streak, and can be undone', async () => {

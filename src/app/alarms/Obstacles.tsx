@@ -10,7 +10,7 @@ import type { Obstacle } from '@/services/scheduler/AlarmScheduler';
 const OBSTACLES: Record<Obstacle, { title: string; message: string; permission?: PermissionName }> = {
   alarmPermission: {
     title: 'Alarms aren’t allowed',
-    message: 'Allow alarms so that Daywon can wake you.',
+    message: 'Allow them so Daywon can wake you.',
     permission: 'alarms',
   },
   notifications: {

@@ -34,6 +34,7 @@ export function useCamera(missionType: MissionType) {
     };
   }, [fallBack, permissions, requestPermission, status, usesCamera]);
 
+  // The wait starts over on returning to the app, and once the system's prompt is answered.
   useEffect(() => {
     if (!usesCamera || !foreground) return;
     let cancel = clock.after(CAMERA_PATIENCE, check);
@@ -46,7 +47,7 @@ export function useCamera(missionType: MissionType) {
       else void fallBack('cameraFailed');
     }
     return () => cancel();
-  }, [clock, fallBack, foreground, unit, usesCamera]);
+  }, [clock, fallBack, foreground, status, unit, usesCamera]);
 
   return {
     waiting: usesCamera && status !== 'granted',
