@@ -59,9 +59,9 @@ const sitUp: Move = (angle) => {
   };
 };
 
-const bow: Move = (angle) => {
-  const standing = squatBody(175);
-  const shoulder = reach(standing.hip, LENGTH.torso, angle - 180);
+const pickUp: Move = (angle) => {
+  const standing = squatBody(Math.max(angle, 100));
+  const shoulder = reach(standing.hip, LENGTH.torso, 0.75 * (angle - 180));
   const elbow = reach(shoulder, LENGTH.upperArm, 180);
   return { ...standing, shoulder, elbow, wrist: reach(elbow, LENGTH.forearm, 185) };
 };
@@ -125,7 +125,7 @@ test('knee push-ups count', () => {
 test.each<[string, Pose[]]>([
   ['curls', act(curl, reps(3))],
   ['sit-ups', act(sitUp, reps(3))],
-  ['bows', act(bow, reps(3))],
+  ['bends to pick something up', act(pickUp, reps(3))],
   ['shallow push-ups', act(MOVES.pushups, reps(3, { bottom: 125 }))],
   ['shallow squats', act(squatBody, reps(3, { bottom: 130 }))],
   [
@@ -154,6 +154,11 @@ describe.each(EXERCISES)('%s', (exercise) => {
     const around = (gap: null[]) =>
       watch(exercise, [...perform(hold(170, 80)), ...gap, ...perform(hold(170))]).count;
     expect([around(nobody(5)), around(nobody(40))]).toEqual([1, 0]);
+  });
+
+  test('do not span a pause of the camera', () => {
+    const down = watch(exercise, perform(hold(170, 80)));
+    expect(countSighting(down, { at: 60_000, pose: perform([170])[0] }).count).toBe(0);
   });
 
   test('are not made of one stray frame on a slow phone', () => {

@@ -37,7 +37,7 @@ const UNDER_WAY = 0.5;
 /** A rep ends this far back up, because tired and fast reps stop short of the top. */
 const RETURN_SHARE = 0.65;
 /** The body must make this much of the drop itself, or lifting hands or knees would do. The rest allows for a moving camera. */
-const OWN_SHARE = 0.3;
+const OWN_SHARE = 0.2;
 
 export const startCounter = (exercise: Exercise): Counter => ({
   exercise,

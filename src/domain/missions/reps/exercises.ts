@@ -45,17 +45,19 @@ function plank(pose: Pose): Stance | null {
 function standing(pose: Pose): Stance | null {
   const ofLegs = (measure: (side: Side) => number) => onBothSides(pose, ['hip', 'knee'], measure);
   const thighOf = (side: Side) => uprightness(side, 'hip', 'knee');
+  const thigh = ofLegs(thighOf);
   const torso = torsoUprightness(pose);
   const onFeet =
-    torso > 0.5 && [pose.left, pose.right].every((side) => uprightness(side, 'knee', 'ankle') > 0.3);
+    torso > 0.3 && [pose.left, pose.right].every((side) => uprightness(side, 'knee', 'ankle') > 0.3);
   // A lunge, a step or a raised knee leaves one thigh upright.
   const thighsTogether = Math.abs(thighOf(pose.left) - thighOf(pose.right)) < 0.6;
   if (!onFeet || !thighsTogether) return null;
 
-  const thigh = ofLegs(thighOf);
+  // A deep squat leans forward too, but only bending over tips the torso as far as the thighs. That is never low enough.
+  const bentOver = torso < 0.65 && torso < thigh + 0.15;
   const angle = ofLegs((side) => angleOf(side, LEG));
   return {
-    height: thigh * THIGH_METRES,
+    height: (bentOver ? Math.max(thigh, 0.7) : thigh) * THIGH_METRES,
     angle,
     up: angle > 125 && thigh > 0.65 && torso > 0.7,
     y: ofLegs(({ hip }) => hip.y),
