@@ -1,6 +1,1 @@
-const config = require('expo/metro-config').getDefaultConfig(__dirname);
-
-config.watchFolders = [require('node:path').dirname(__dirname)];
-config.resolver.assetExts.push('tflite', 'data');
-
-module.exports = config;
+module.exports = require('../metro.shared')(__dirname);
