@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { localDateSchema, localTimeSchema } from './time/schemas';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { MISSION_TYPES } from '../missions/missions';
 import { dateTimeSchema } from '../time/schemas';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { MISSION_TYPES, missionTarget } from '../missions/missions';
 import { firstMornings, type Morning } from '../mornings/morning';
@@ -6,7 +6,7 @@ import type { RestDays } from '../streaks/restDays';
 import { countDay, NO_STREAK, streakSchema } from '../streaks/streak';
 import { weekdayOf } from '../time/calendar';
 
-const count = z.int().check(z.nonnegative());
+const count = z.number().int().safe().nonnegative();
 
 /** Running totals over a stretch of history. Kept for old months, so that they never have to be read again. */
 export const tallySchema = z.object({
@@ -21,7 +21,7 @@ export const tallySchema = z.object({
   bestComeback: count,
   fastestSeconds: z.nullable(count),
   /** Reps, photos, problems or seconds finished, by mission. */
-  totals: z.partialRecord(z.enum(MISSION_TYPES), count),
+  totals: z.record(z.enum(MISSION_TYPES), count),
 });
 export type Tally = z.infer<typeof tallySchema>;
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { DIFFICULTIES, MISSION_TYPES } from '../missions/missions';
 import { dateTimeSchema, localDateSchema, localTimeSchema, weekdaySchema } from '../time/schemas';
@@ -8,13 +8,13 @@ export const ALARM_LIMIT = 20;
 export const LABEL_LIMIT = 40;
 export const SMART_WAKE_MINUTES = { min: 10, max: 45 } as const;
 
-export const smartWakeSchema = z.int().check(z.gte(SMART_WAKE_MINUTES.min), z.lte(SMART_WAKE_MINUTES.max));
+export const smartWakeSchema = z.number().int().gte(SMART_WAKE_MINUTES.min).lte(SMART_WAKE_MINUTES.max);
 
 export const alarmSchema = z.object({
-  id: z.string().check(z.minLength(1)),
+  id: z.string().min(1),
   time: localTimeSchema,
-  label: z.string().check(z.refine((label) => [...label].length <= LABEL_LIMIT)),
-  repeatDays: z.array(weekdaySchema).check(z.maxLength(7)),
+  label: z.string().refine((label) => [...label].length <= LABEL_LIMIT),
+  repeatDays: z.array(weekdaySchema).max(7),
   /** On a one-off only, which has no repeat days. */
   date: z.optional(localDateSchema),
   /** The date that Skip next leaves out. */

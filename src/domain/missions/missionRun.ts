@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { DIFFICULTIES, type Mission, MISSION_TYPES } from './missions';
 
@@ -18,7 +18,7 @@ export const missionRunSchema = z.object({
   planned: missionSchema,
   fallback: z.nullable(z.enum(FALLBACKS)),
   /** Progress towards the performed mission's target. */
-  done: z.int().check(z.nonnegative()),
+  done: z.number().int().safe().nonnegative(),
 });
 export type MissionRun = z.infer<typeof missionRunSchema>;
 

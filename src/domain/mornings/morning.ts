@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { type MissionRun, performedMission } from '../missions/missionRun';
 import { DIFFICULTIES, MISSION_TYPES, MISSIONS, missionTarget } from '../missions/missions';
@@ -22,8 +22,8 @@ export const morningSchema = z.object({
   difficulty: z.enum(DIFFICULTIES),
   plannedMissionType: z.enum(MISSION_TYPES),
   completedAt: z.nullable(dateTimeSchema),
-  repsCounted: z.nullable(z.int().check(z.nonnegative())),
-  secondsToDismiss: z.nullable(z.int().check(z.nonnegative())),
+  repsCounted: z.nullable(z.number().int().safe().nonnegative()),
+  secondsToDismiss: z.nullable(z.number().int().safe().nonnegative()),
   /** When it stopped being pending, whatever the outcome. */
   settledAt: z.nullable(dateTimeSchema),
 });

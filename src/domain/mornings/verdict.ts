@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import type { RestDays } from '../streaks/restDays';
 import { countMornings, streakOn, type StreakState } from '../streaks/streak';
@@ -9,10 +9,10 @@ export const verdictSchema = z.object({
   /** The latest morning settled. */
   morning: morningSchema,
   /** How many ended this way together: alarms that joined, or mornings lost while the app was closed. */
-  mornings: z.int(),
+  mornings: z.number().int().safe(),
   /** False when an earlier morning had already decided the day. */
   counted: z.boolean(),
-  streakBefore: z.int(),
+  streakBefore: z.number().int().safe(),
   /** Keys of the achievements that it unlocked. */
   unlocked: z.array(z.string()),
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { Refusal } from '../Refusal';
 import type { MonthKey } from '../time/calendar';
@@ -8,7 +8,9 @@ export const SKIP_LIMIT = 3;
 
 export const skipsSchema = z.object({
   /** One for each month in which a skip was used, so moving the date back refills nothing. */
-  ledgers: z.array(z.object({ monthKey: monthKeySchema, used: z.int(), limit: z.int() })),
+  ledgers: z.array(
+    z.object({ monthKey: monthKeySchema, used: z.number().int().safe(), limit: z.number().int().safe() }),
+  ),
   /** The mornings that the latest skip paid for. If the app dies in mid-skip, they are skipped at no second charge. */
   paidFor: z.array(z.string()),
 });

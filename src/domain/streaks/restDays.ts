@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { Refusal } from '../Refusal';
 import { type LocalDate, shiftDate, type Weekday, weekdayOf } from '../time/calendar';
@@ -8,7 +8,7 @@ export const REST_DAY_LIMIT = 2;
 
 /** Every choice ever made, oldest first, so that a change never rewrites the past. */
 export const restDaysSchema = z.array(
-  z.object({ from: localDateSchema, days: z.array(weekdaySchema).check(z.maxLength(REST_DAY_LIMIT)) }),
+  z.object({ from: localDateSchema, days: z.array(weekdaySchema).max(REST_DAY_LIMIT) }),
 );
 export type RestDays = z.infer<typeof restDaysSchema>;
 

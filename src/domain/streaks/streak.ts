@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { firstMornings, type Morning } from '../mornings/morning';
 import { type LocalDate, shiftDate } from '../time/calendar';
 import { localDateSchema } from '../time/schemas';
 import { isRestDay, type RestDays } from './restDays';
 
-const count = z.int().check(z.nonnegative());
+const count = z.number().int().safe().nonnegative();
 
 export const streakSchema = z.object({
   current: count,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 export const storeProductSchema = z.object({
   id: z.string(),

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type * as z from 'zod/mini';
+import type * as z from 'zod/v3';
 
 import { Refusal } from '@/domain/Refusal';
 import type { Storage } from '@/services/storage/Storage';
@@ -32,7 +32,7 @@ export class Shelf {
     private readonly onSetAside: () => void,
   ) {}
 
-  async read<T>(key: string, schema: z.ZodMiniType<T>, absent: T): Promise<T> {
+  async read<T>(key: string, schema: z.ZodType<T>, absent: T): Promise<T> {
     if (this.keys?.has(key) === false) {
       this.held.set(key, absent);
       return absent;

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 export const FORMAT_VERSION = 1;
 
 /** Android can't read back an entry much over 2 MB. A month of twenty alarms a day takes an eighth of that. */
 const SIZE_LIMIT = 2_000_000;
 
-const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.number().int().safe().positive(), data: z.unknown() });
 
 export type Decoded<T> =
   | { state: 'whole'; value: T }
@@ -23,7 +23,7 @@ export function parseJson(text: string): unknown {
   }
 }
 
-export function decode<T>(text: string, schema: z.ZodMiniType<T>): Decoded<T> {
+export function decode<T>(text: string, schema: z.ZodType<T>): Decoded<T> {
   const envelope = envelopeSchema.safeParse(parseJson(text)).data;
   if (!envelope) return { state: 'damaged' };
   if (envelope.version > FORMAT_VERSION) return { state: 'newer' };

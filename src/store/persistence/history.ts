@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { type Morning, morningSchema } from '@/domain/mornings/morning';
 import { type MonthKey, monthOf } from '@/domain/time/calendar';

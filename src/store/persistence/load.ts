@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from 'zod/v3';
 
 import { withNotice } from '@/domain/notice';
 import type { StoreServices } from '@/services/Services';
@@ -32,7 +32,7 @@ export async function load(context: Context): Promise<void> {
     await Promise.all(
       RECORD_KEYS.map(async (key) => [
         key,
-        await shelf.read(key, RECORD_SCHEMAS[key] as z.ZodMiniType, FRESH_RECORDS[key]),
+        await shelf.read(key, RECORD_SCHEMAS[key] as z.ZodType, FRESH_RECORDS[key]),
       ]),
     ),
   ) as Records;

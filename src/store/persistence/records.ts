@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { achievementSchema } from '@/domain/achievements/achievements';
 import { EMPTY_TALLY, tallySchema } from '@/domain/achievements/tally';

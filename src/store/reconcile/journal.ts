@@ -1,13 +1,13 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { localDateSchema, localTimeSchema } from '@/domain/time/schemas';
 import type { JournalEvent } from '@/services/scheduler/AlarmScheduler';
 
-const instant = z.number().check(z.gte(0), z.lt(Date.UTC(10_000, 0)));
+const instant = z.number().gte(0).lt(Date.UTC(10_000, 0));
 const setTime = { alarmId: z.string(), date: localDateSchema, time: localTimeSchema, scheduledAt: instant };
-const morningId = z.string().check(z.maxLength(200));
+const morningId = z.string().max(200);
 
-const eventSchema: z.ZodMiniType<JournalEvent> = z.discriminatedUnion('kind', [
+const eventSchema: z.ZodType<JournalEvent> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('rang'), morningId, rangAt: instant, ...setTime }),
   z.object({ kind: z.literal('dismissed'), morningId, at: instant }),
   z.object({
@@ -15,7 +15,7 @@ const eventSchema: z.ZodMiniType<JournalEvent> = z.discriminatedUnion('kind', [
     morningId,
     result: z.enum(['won', 'lost', 'skipped']),
     at: instant,
-    elapsedMs: z.number().check(z.lte(Number.MAX_SAFE_INTEGER)),
+    elapsedMs: z.number().safe(),
   }),
   z.object({
     kind: z.literal('couldNotRing'),

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from 'zod/v3';
 
 import { PLANS, type Purchase } from '@/domain/pro/entitlement';
 import { toIso } from '@/domain/time/wallClock';
