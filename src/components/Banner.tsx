@@ -32,14 +32,12 @@ export function Banner({ title, message, tone = 'warning', icon, onPress, action
         </View>
       )}
       <View style={styles.words}>
-        <Text preset="label" size={15} maxScale={1.6}>
-          {title}
-        </Text>
-        {message ? (
-          <Text preset="secondary" maxScale={1.6}>
-            {message}
+        <View accessible style={styles.lines}>
+          <Text preset="label" size={15}>
+            {title}
           </Text>
-        ) : null}
+          {message ? <Text preset="secondary">{message}</Text> : null}
+        </View>
         {actions && (
           <View style={styles.actions}>
             {actions.map((action) => (
@@ -75,7 +73,8 @@ const styles = StyleSheet.create({
   },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.hair },
   top: { alignSelf: 'flex-start' },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1 },
+  lines: { gap: 2 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

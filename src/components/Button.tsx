@@ -46,12 +46,11 @@ export function Button({
         {busy ? (
           <ActivityIndicator aria-label="Working" color={ink} />
         ) : (
-          icon && <Icon name={icon} color={ink} />
+          icon && <Icon inline name={icon} color={ink} />
         )}
         <Text
           preset={subtitle ? 'heading' : 'strong'}
           size={fill ? undefined : 15}
-          maxScale={1.5}
           color={ink}
           centered
           style={styles.title}
@@ -60,7 +59,7 @@ export function Button({
         </Text>
       </View>
       {subtitle ? (
-        <Text preset="label" maxScale={1.5} color={ink} centered>
+        <Text preset="label" color={ink} centered>
           {subtitle}
         </Text>
       ) : null}

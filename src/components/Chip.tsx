@@ -9,15 +9,14 @@ interface ChipProps extends ViewProps {
   text: string;
   icon?: IconName;
   color?: string;
-  maxScale?: number;
 }
 
 /** A short fact that stays readable on artwork. */
-export function Chip({ text, icon, color, maxScale = 1.4, style, ...rest }: ChipProps) {
+export function Chip({ text, icon, color, style, ...rest }: ChipProps) {
   return (
-    <View {...rest} style={[styles.chip, style]}>
-      {icon && <Icon name={icon} size={16} color={colors.gold} />}
-      <Text preset="label" color={color} maxScale={maxScale} tabular centered style={styles.text}>
+    <View accessible {...rest} style={[styles.chip, style]}>
+      {icon && <Icon inline name={icon} size={16} color={colors.gold} />}
+      <Text preset="label" color={color} tabular centered style={styles.text}>
         {text}
       </Text>
     </View>

@@ -41,7 +41,7 @@ export function ConfirmSheet({
       }
     >
       {error ? <Note tone="error">{error}</Note> : null}
-      <Text size={16} maxScale={1.5} color={colors.secondaryText} centered>
+      <Text size={16} color={colors.secondaryText} centered>
         {message}
       </Text>
     </Sheet>

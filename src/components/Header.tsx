@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
+import { useLargeText } from './display';
+import { useFirstFocus } from './focus';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -14,18 +16,22 @@ interface HeaderProps {
 }
 
 export function Header({ title, onBack, onClose, right }: HeaderProps) {
+  const heading = useFirstFocus<View>();
+  const side = [styles.side, useLargeText() && styles.narrow];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={side}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       {title ? (
-        <Text role="heading" preset="strong" maxScale={1.15} centered style={styles.title}>
-          {title}
-        </Text>
+        <View ref={heading} accessible role="heading" style={styles.title}>
+          <Text preset="strong" maxScale={1.3} centered>
+            {title}
+          </Text>
+        </View>
       ) : null}
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[side, styles.right]}>{right}</View>
     </View>
   );
 }
@@ -38,6 +44,7 @@ const styles = StyleSheet.create({
     minHeight: space.target,
   },
   side: { minWidth: 68, flexDirection: 'row' },
+  narrow: { minWidth: space.target },
   right: { justifyContent: 'flex-end' },
   title: { flex: 1 },
 });

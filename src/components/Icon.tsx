@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 
 import { deferred } from './deferred';
+import { useTextScale } from './display';
 
 type IonName = keyof typeof Ionicons.glyphMap;
 type MaterialName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -16,6 +17,8 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: string;
+  /** It sits in a line of text, and grows along with it. */
+  inline?: boolean;
 }
 
 // The two glyph maps come to 250 kB, which Ringing must not wait for.
@@ -23,7 +26,9 @@ const Ion = deferred(async () => (await import('@expo/vector-icons/Ionicons')).d
 const Material = deferred(async () => (await import('@expo/vector-icons/MaterialCommunityIcons')).default);
 
 /** Always decoration: whatever holds it carries the name. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps) {
+export function Icon({ name, size: plain = 20, color = colors.text, inline }: IconProps) {
+  const growth = Math.sqrt(useTextScale());
+  const size = inline ? Math.round(plain * growth) : plain;
   return (
     <View aria-hidden testID={`icon-${name}`} style={[styles.box, { width: size, height: size }]}>
       {name.startsWith('mdi:') ? (

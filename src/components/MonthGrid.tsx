@@ -12,9 +12,11 @@ import {
   weekdaysFrom,
 } from '@/domain/time/calendar';
 import { formatDate, formatWeekday, type Locale } from '@/domain/time/words';
+import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { weekRow } from './week';
 
 /** Always as many as the longest month needs, so that the arrows stay under the thumb. */
 const WEEKS = [0, 1, 2, 3, 4, 5];
@@ -33,6 +35,8 @@ export function MonthGrid({ month, first, last, locale, onMonthChange, renderDay
   const weekdays = weekdaysFrom(locale.firstWeekday);
   const start = `${month}-01`;
   const lead = weekdays.indexOf(weekdayOf(start));
+  const name = formatDate(start, 'month', locale);
+  useAnnounceChange(name);
   return (
     <View>
       <View style={styles.line}>
@@ -42,8 +46,8 @@ export function MonthGrid({ month, first, last, locale, onMonthChange, renderDay
           disabled={!!first && month <= first}
           onPress={() => onMonthChange(shiftMonth(month, -1))}
         />
-        <Text aria-live="polite" preset="strong" maxScale={1.3} centered style={styles.cell}>
-          {formatDate(start, 'month', locale)}
+        <Text preset="strong" maxScale={1.5} centered style={styles.cell}>
+          {name}
         </Text>
         <IconButton
           icon="chevron-forward"
@@ -52,15 +56,15 @@ export function MonthGrid({ month, first, last, locale, onMonthChange, renderDay
           onPress={() => onMonthChange(shiftMonth(month, 1))}
         />
       </View>
-      <View aria-hidden style={[styles.line, styles.names]}>
+      <View aria-hidden style={[weekRow, styles.line, styles.names]}>
         {weekdays.map((day) => (
-          <Text key={day} preset="caption" maxScale={1.4} centered style={styles.cell}>
+          <Text key={day} preset="caption" centered style={styles.cell}>
             {formatWeekday(day, 'weekdayNarrow', locale)}
           </Text>
         ))}
       </View>
       {WEEKS.map((week) => (
-        <View key={week} style={styles.line}>
+        <View key={week} style={[weekRow, styles.line]}>
           {weekdays.map((day, column) => {
             const date = shiftDate(start, week * 7 + column - lead);
             return (

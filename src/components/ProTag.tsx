@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function ProTag() {
   return (
     <View style={styles.tag}>
-      <Text size={11} weight="bold" maxScale={1.5} color={colors.gold}>
+      <Text size={11} weight="bold" color={colors.gold}>
         PRO
       </Text>
     </View>

@@ -40,7 +40,7 @@ export function Row({
   const isSwitch = checked !== undefined;
   const color = destructive ? colors.destructiveText : colors.text;
   const shownValue = value ? (
-    <Text preset="secondary" size={15} maxScale={1.7} style={!stacked && styles.value}>
+    <Text preset="secondary" size={15} style={!stacked && styles.value}>
       {value}
     </Text>
   ) : null;
@@ -49,22 +49,23 @@ export function Row({
       {icon && !stacked && <Icon name={icon} size={22} color={iconColor ?? color} />}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text color={color} maxScale={1.7} style={styles.title}>
+          <Text color={color} style={styles.title}>
             {title}
           </Text>
           {pro && <ProTag />}
         </View>
         {stacked && shownValue}
-        {detail ? (
-          <Text preset="secondary" maxScale={1.7}>
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Text preset="secondary">{detail}</Text> : null}
       </View>
       {!stacked && shownValue}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       role={isSwitch ? 'switch' : 'button'}
@@ -78,7 +79,7 @@ export function Row({
       {isSwitch && <SwitchTrack checked={checked} />}
       {!isSwitch && !destructive && (
         <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={17} color={colors.secondaryText} />
+          <Icon inline name="chevron-forward" size={17} color={colors.secondaryText} />
         </View>
       )}
     </Touchable>

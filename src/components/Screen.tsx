@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/constants/theme';
 
+import { useFocusReturn } from './focus';
+import { Pinned } from './Pinned';
+
 export interface ScreenProps {
   /** Fills the screen behind everything, under the status bar too. */
   backdrop?: ReactNode;
@@ -20,12 +23,18 @@ export interface ScreenProps {
 export function Screen({ backdrop, header, footer, sheet, scrollRef, contentStyle, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottom = { paddingBottom: Math.max(insets.bottom, space.gap) };
+  useFocusReturn(Boolean(sheet));
   return (
     <View style={styles.screen}>
-      <View style={styles.fill} {...(sheet ? { 'aria-hidden': true, inert: true } : null)}>
+      {/* Hiding a view that had been flattened would move all its native children to a new parent. */}
+      <View
+        collapsable={false}
+        style={styles.fill}
+        {...(sheet ? { 'aria-hidden': true, inert: true } : null)}
+      >
         <View style={StyleSheet.absoluteFill}>{backdrop}</View>
         <View style={[styles.header, { paddingTop: Math.max(insets.top, space.tight) + space.hair }]}>
-          {header}
+          <Pinned>{header}</Pinned>
         </View>
         <ScrollView
           ref={scrollRef}
@@ -37,7 +46,11 @@ export function Screen({ backdrop, header, footer, sheet, scrollRef, contentStyl
         >
           {children}
         </ScrollView>
-        {footer ? <View style={[styles.footer, bottom]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, bottom]}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </View>
       {sheet}
     </View>

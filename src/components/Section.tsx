@@ -21,14 +21,14 @@ export function Section({ title, aside, footnote, children }: SectionProps) {
           {title}
         </Text>
         {aside ? (
-          <Text preset="caption" size={13} maxScale={1.6}>
+          <Text preset="caption" size={13}>
             {aside}
           </Text>
         ) : null}
       </View>
       {children}
       {footnote ? (
-        <Text preset="caption" size={13} maxScale={1.7}>
+        <Text preset="caption" size={13}>
           {footnote}
         </Text>
       ) : null}

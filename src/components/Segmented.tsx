@@ -27,7 +27,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Text preset={chosen ? 'label' : 'secondary'} size={15} maxScale={1.7} centered>
+            <Text preset={chosen ? 'label' : 'secondary'} size={15} centered>
               {option.title}
             </Text>
           </Touchable>

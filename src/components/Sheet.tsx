@@ -1,11 +1,13 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/constants/theme';
 
+import { useFirstFocus } from './focus';
 import { onKeys } from './keys';
 import { across, useGlide } from './motion';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 
@@ -21,20 +23,16 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const shown = useGlide(1, { from: 0, duration: 220 });
-  const dialog = useRef<View>(null);
+  const heading = useFirstFocus<View>();
   useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    dialog.current?.focus();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
-      ref={dialog}
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
-      tabIndex={-1}
       onAccessibilityEscape={onClose}
       {...onKeys({ Escape: onClose })}
       style={[StyleSheet.absoluteFill, styles.dialog, { paddingTop: insets.top + space.gap }]}
@@ -51,20 +49,30 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           },
         ]}
       >
-        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Text role="heading" preset="heading" maxScale={1.4} centered>
-            {title}
-          </Text>
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          contentContainerStyle={styles.content}
+        >
+          <View ref={heading} accessible role="heading" tabIndex={-1} style={styles.heading}>
+            <Text preset="heading" centered>
+              {title}
+            </Text>
+          </View>
           {children}
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <View style={styles.footer}>
+          <Pinned>{footer}</Pinned>
+        </View>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { justifyContent: 'flex-end', outlineWidth: 0, outlineStyle: 'solid' },
+  dialog: { justifyContent: 'flex-end' },
+  heading: { outlineWidth: 0, outlineStyle: 'solid' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,

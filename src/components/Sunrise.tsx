@@ -52,7 +52,7 @@ export function Sunrise({ ground = 0, hills = 56, sun = 132, sunAt = 0.5, low, r
         <Animated.View
           style={[
             styles.light,
-            { left: `${sunAt * 100}%`, marginLeft: -glow / 2, bottom: hills * 0.7 - glow / 2 },
+            { left: `${sunAt * 100}%`, marginLeft: -glow / 2, bottom: hills * 0.62 - glow / 2 },
             { transform: [{ translateY: across(risen, [sun * 0.7, 0]) }] },
           ]}
         >
@@ -61,8 +61,8 @@ export function Sunrise({ ground = 0, hills = 56, sun = 132, sunAt = 0.5, low, r
         </Animated.View>
         <View style={styles.hills}>
           <Svg width="100%" height={hills} viewBox="0 0 390 56" preserveAspectRatio="none">
-            <Path d="M0 26C60 -6 130 -2 200 24S330 46 390 4V56H0Z" fill={colors.farHill} />
-            <Path d="M0 40C70 58 170 54 250 38S360 20 390 36V56H0Z" fill={colors.nearHill} />
+            <Path d="M0 20C45 0 105 -2 165 9S310 26 390 2V56H0Z" fill={colors.farHill} />
+            <Path d="M0 38C70 56 170 54 250 42S355 28 390 36V56H0Z" fill={colors.nearHill} />
           </Svg>
         </View>
       </LinearGradient>

@@ -3,30 +3,31 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 
-import { useDisplay } from './display';
+import { useTextScale } from './display';
 
 interface Face {
   size: number;
   weight: keyof typeof fonts;
   color: string;
-  /** How far it follows the phone's text size. Display type is large already, and would clip. */
-  maxScale: number;
 }
+
+/** Body text at 200%. Nothing grows beyond it, so display type that is larger already stays as it is. */
+const LARGEST_GROWN = 34;
 
 // prettier-ignore
 const PRESETS = {
-  clock:     { size: 104, weight: 'thin',     color: colors.text,          maxScale: 1 },
-  display:   { size: 56,  weight: 'bold',     color: colors.text,          maxScale: 1 },
-  time:      { size: 40,  weight: 'bold',     color: colors.text,          maxScale: 1.1 },
-  hero:      { size: 34,  weight: 'bold',     color: colors.text,          maxScale: 1.15 },
-  title:     { size: 28,  weight: 'bold',     color: colors.text,          maxScale: 1.3 },
-  heading:   { size: 20,  weight: 'bold',     color: colors.text,          maxScale: 1.6 },
-  strong:    { size: 17,  weight: 'semibold', color: colors.text,          maxScale: 2 },
-  body:      { size: 17,  weight: 'regular',  color: colors.text,          maxScale: 2 },
-  label:     { size: 14,  weight: 'semibold', color: colors.text,          maxScale: 2 },
-  secondary: { size: 14,  weight: 'regular',  color: colors.secondaryText, maxScale: 2 },
-  section:   { size: 13,  weight: 'regular',  color: colors.secondaryText, maxScale: 1.6 },
-  caption:   { size: 12,  weight: 'regular',  color: colors.secondaryText, maxScale: 2 },
+  clock:     { size: 104, weight: 'thin',     color: colors.text },
+  display:   { size: 56,  weight: 'bold',     color: colors.text },
+  time:      { size: 40,  weight: 'bold',     color: colors.text },
+  hero:      { size: 34,  weight: 'bold',     color: colors.text },
+  title:     { size: 28,  weight: 'bold',     color: colors.text },
+  heading:   { size: 20,  weight: 'bold',     color: colors.text },
+  strong:    { size: 17,  weight: 'semibold', color: colors.text },
+  body:      { size: 17,  weight: 'regular',  color: colors.text },
+  label:     { size: 14,  weight: 'semibold', color: colors.text },
+  secondary: { size: 14,  weight: 'regular',  color: colors.secondaryText },
+  section:   { size: 13,  weight: 'regular',  color: colors.secondaryText },
+  caption:   { size: 12,  weight: 'regular',  color: colors.secondaryText },
 } as const satisfies Record<string, Face>;
 
 export interface TextProps extends NativeTextProps, Partial<Face> {
@@ -34,21 +35,38 @@ export interface TextProps extends NativeTextProps, Partial<Face> {
   centered?: boolean;
   /** For anything that ticks. */
   tabular?: boolean;
+  /** How far it follows the phone's text size. Only for text in a box that can't grow, such as a calendar's day. */
+  maxScale?: number;
 }
+
+/** Inter's tabular setting widens hyphens and spaces too, so among words only the figures get it. */
+const withTabularFigures = (words: string) =>
+  words.split(/(\d[\d:]*)/).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={styles.tabular}>
+        {part}
+      </NativeText>
+    ),
+  );
 
 export function Text({
   preset = 'body',
   size,
   weight,
   color,
-  maxScale,
+  maxScale = Infinity,
   centered,
   tabular,
   style,
+  children,
   ...rest
 }: TextProps) {
   const face = PRESETS[preset];
-  const fontSize = (size ?? face.size) * Math.min(useDisplay().fontScale, maxScale ?? face.maxScale);
+  const plain = size ?? face.size;
+  const fontSize = Math.min(plain * Math.min(useTextScale(), maxScale), Math.max(plain, LARGEST_GROWN));
+  const amongWords = tabular && typeof children === 'string' && children.includes(' ');
   return (
     <NativeText
       allowFontScaling={false}
@@ -63,10 +81,12 @@ export function Text({
         },
         preset === 'section' && styles.capitals,
         centered && styles.centered,
-        tabular && styles.tabular,
+        tabular && !amongWords && styles.tabular,
         style,
       ]}
-    />
+    >
+      {amongWords ? withTabularFigures(children) : children}
+    </NativeText>
   );
 }
 

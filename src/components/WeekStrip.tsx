@@ -8,6 +8,7 @@ import { formatDate, type Locale } from '@/domain/time/words';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { weekRow } from './week';
 
 export const DAY_MARKS: Record<DayMark, { words: string; icon: IconName | null; ink: string; fill: string }> =
   {
@@ -28,7 +29,7 @@ interface WeekStripProps {
 
 export function WeekStrip({ days, locale, today, onPressDay }: WeekStripProps) {
   return (
-    <View style={styles.week}>
+    <View style={onPressDay ? weekRow : styles.week}>
       {days.map(({ date, mark }) => {
         const { words, icon, ink, fill } = DAY_MARKS[mark];
         const day = {
@@ -39,7 +40,7 @@ export function WeekStrip({ days, locale, today, onPressDay }: WeekStripProps) {
               <View style={[styles.dot, { backgroundColor: fill }]}>
                 {icon && <Icon name={icon} size={17} color={ink} />}
               </View>
-              <Text preset={date === today ? 'label' : 'caption'} size={12} maxScale={1.5}>
+              <Text preset={date === today ? 'label' : 'caption'} size={12}>
                 {formatDate(date, 'weekdayNarrow', locale)}
               </Text>
             </>

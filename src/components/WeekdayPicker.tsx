@@ -6,6 +6,7 @@ import { formatWeekday, type Locale } from '@/domain/time/words';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { weekRow } from './week';
 
 interface WeekdayPickerProps {
   label: string;
@@ -16,7 +17,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ label, days, locale, onChange }: WeekdayPickerProps) {
   return (
-    <View role="group" aria-label={label} style={styles.week}>
+    <View role="group" aria-label={label} style={weekRow}>
       {weekdaysFrom(locale.firstWeekday).map((day) => {
         const chosen = days.includes(day);
         return (
@@ -29,7 +30,7 @@ export function WeekdayPicker({ label, days, locale, onChange }: WeekdayPickerPr
             style={styles.target}
           >
             <View style={[styles.day, chosen && styles.chosen]}>
-              <Text preset={chosen ? 'label' : 'secondary'} size={15} maxScale={1.4}>
+              <Text preset={chosen ? 'label' : 'secondary'} size={15} maxScale={1.5}>
                 {formatWeekday(day, 'weekdayNarrow', locale)}
               </Text>
             </View>
@@ -41,7 +42,6 @@ export function WeekdayPicker({ label, days, locale, onChange }: WeekdayPickerPr
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', marginHorizontal: -space.hair },
   target: { flex: 1, minHeight: space.target, alignItems: 'center', justifyContent: 'center' },
   day: {
     width: '88%',

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 interface Display {
   fontScale: number;
@@ -8,6 +9,12 @@ interface Display {
 export const DisplayContext = createContext<Display>({ fontScale: 1, reduceMotion: false });
 
 export const useDisplay = (): Display => use(DisplayContext);
+
+/** The app follows the phone's text size up to 200%. */
+export const useTextScale = (): number => Math.min(useDisplay().fontScale, 2);
+
+/** The screen is so short for its text that only what matters most can stay in view. */
+export const useCramped = (): boolean => useSafeAreaFrame().height / useTextScale() < 420;
 
 /** From this size on, things that sit side by side are stacked instead. */
 export const useLargeText = (): boolean => useDisplay().fontScale > 1.3;

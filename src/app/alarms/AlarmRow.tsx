@@ -70,7 +70,7 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
             style={styles.face}
           >
             <View style={styles.time}>
-              <Text preset="time" maxScale={1} color={ink}>
+              <Text preset="time" color={ink}>
                 {digits}
               </Text>
               {period && (
@@ -81,11 +81,12 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
             </View>
             <View style={styles.details}>
               <Icon
+                inline
                 name={`mdi:${MISSIONS[mission.missionType].icon}`}
                 size={18}
                 color={alarm.enabled ? colors.morning : ink}
               />
-              <Text preset="secondary" maxScale={1.7} style={styles.words}>
+              <Text preset="secondary" style={styles.words}>
                 {details.join(' · ')}
               </Text>
             </View>
@@ -107,7 +108,7 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
           {skip?.skipped && (
             <View style={styles.skipped}>
               <Icon name="play-skip-forward" size={16} color={colors.morning} />
-              <Text size={14} maxScale={1.5} style={styles.words}>
+              <Text size={14} style={styles.words}>
                 Skipping {formatDate(skip.date, 'short', locale)}
               </Text>
               <Button
@@ -132,7 +133,7 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
 const styles = StyleSheet.create({
   face: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: space.margin, gap: 2 },
   time: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  details: { flexDirection: 'row', gap: 6 },
   words: { flex: 1 },
   controls: { position: 'absolute', top: 14, right: space.margin, flexDirection: 'row', gap: space.hair },
   more: { width: space.target, alignItems: 'center', justifyContent: 'center' },

@@ -23,7 +23,7 @@ export function Hero({ attempt }: HeroProps) {
       <View style={styles.sky}>
         <Sunrise low sun={50} sunAt={0.84} hills={16} />
         <View style={styles.top}>
-          <Text preset="section" color={colors.softText} maxScale={1.2}>
+          <Text preset="section" color={colors.softText}>
             Next alarm
           </Text>
           <StreakChip />
@@ -45,7 +45,7 @@ function Countdown() {
       <Text preset="hero" size={Math.min(35, width / 10.8)} maxScale={1}>
         {wait}
       </Text>
-      <Text size={15} maxScale={1.5}>
+      <Text size={15}>
         {next
           ? `${describeRing(next, situation)} · ${describeMission(next.alarm)}`
           : 'All your alarms are off'}
@@ -57,6 +57,12 @@ function Countdown() {
 const styles = StyleSheet.create({
   hero: { borderRadius: radius.hero, backgroundColor: colors.nearHill, overflow: 'hidden' },
   sky: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: 42 },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: space.hair,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   countdown: { gap: 2 },
 });

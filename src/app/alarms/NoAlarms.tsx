@@ -20,7 +20,7 @@ export function NoAlarms() {
       <Text role="heading" preset="title" centered>
         No alarms yet
       </Text>
-      <Text color={colors.secondaryText} maxScale={1.4} centered style={styles.pitch}>
+      <Text color={colors.secondaryText} centered style={styles.pitch}>
         Pick a time and a mission.{'\n'}Only the mission stops the ring.
       </Text>
       {hasStreak && <StreakChip />}

@@ -8,6 +8,7 @@ import { space } from '@/constants/theme';
 import { TEST_ALARM_DELAY } from '@/domain/mornings/timing';
 import { SECOND } from '@/domain/time/units';
 import { useActions } from '@/hooks/useActions';
+import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useAppState } from '@/hooks/useAppState';
 import type { Attempt } from '@/hooks/useAttempt';
 import type { AppState } from '@/store/state';
@@ -29,11 +30,12 @@ export function ReadyLine({ attempt }: ReadyLineProps) {
   const { leaveRehearsal, testAlarm } = useActions();
   const { tone, text } = useAppState(statusOf);
   const testing = useAppState(({ test }) => test !== 'none');
+  useAnnounceChange(text);
   return (
     <View style={styles.line}>
       <View role="status" style={styles.status}>
-        <Icon name={TONES[tone].icon} size={17} color={TONES[tone].color} />
-        <Text size={14} maxScale={1.5} style={styles.text}>
+        <Icon inline name={TONES[tone].icon} size={17} color={TONES[tone].color} />
+        <Text size={14} style={styles.text}>
           {text}
         </Text>
       </View>

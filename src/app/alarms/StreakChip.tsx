@@ -8,14 +8,6 @@ import { countDays } from '../wording';
 export function StreakChip() {
   const days = countDays(useFact((situation) => shownStreak(situation).current));
   return (
-    <Chip
-      accessible
-      role="img"
-      aria-label={`Streak: ${days}`}
-      icon="flame"
-      text={days}
-      color={colors.gold}
-      maxScale={1.2}
-    />
+    <Chip accessible role="img" aria-label={`Streak: ${days}`} icon="flame" text={days} color={colors.gold} />
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useLargeText } from '@/components/display';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -24,10 +25,11 @@ interface SwipeCardProps {
 export function SwipeCard({ actions, children }: SwipeCardProps) {
   const swipeable = useRef<SwipeableMethods>(null);
   const [open, setOpen] = useState(false);
+  const actionWidth = useLargeText() ? 116 : 84;
   const close = () => swipeable.current?.close();
 
   const drawActions = () => (
-    <View style={[styles.actions, { width: actions.length * 84 }]}>
+    <View style={[styles.actions, { width: actions.length * actionWidth }]}>
       {open &&
         actions.map(({ title, icon, fill, onPress }) => (
           <Touchable
@@ -39,7 +41,7 @@ export function SwipeCard({ actions, children }: SwipeCardProps) {
             style={[styles.action, { backgroundColor: fill }]}
           >
             <Icon name={icon} size={22} />
-            <Text preset="label" size={13} maxScale={1.2}>
+            <Text preset="label" size={13} maxScale={1.7}>
               {title}
             </Text>
           </Touchable>

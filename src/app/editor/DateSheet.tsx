@@ -39,7 +39,7 @@ export function DateSheet({ draft, onChange, onClose }: PickerProps) {
             <Text
               weight={date === chosen || date === today ? 'bold' : 'regular'}
               color={date === today && date !== chosen ? colors.link : colors.text}
-              maxScale={1.3}
+              maxScale={1.5}
             >
               {Number(date.slice(-2))}
             </Text>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
-import { useDisplay, useLargeText } from '@/components/display';
+import { useLargeText, useTextScale } from '@/components/display';
 import { Text } from '@/components/Text';
 import { fonts } from '@/constants/fonts';
 import { colors, space } from '@/constants/theme';
@@ -19,7 +19,7 @@ interface LabelFieldProps extends FieldProps {
 }
 
 export function LabelField({ draft, onChange, reveal, children }: LabelFieldProps) {
-  const fontSize = 16 * Math.min(useDisplay().fontScale, 1.5);
+  const fontSize = 16 * useTextScale();
   const stacked = useLargeText();
   const { length } = [...draft.label];
   const row = useRef<View>(null);
@@ -31,7 +31,7 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
   return (
     <>
       <View ref={row} collapsable={false} style={styles.row}>
-        <Text aria-hidden maxScale={1.7} style={stacked && styles.ownLine}>
+        <Text aria-hidden style={stacked && styles.ownLine}>
           Label
         </Text>
         <TextInput
@@ -48,12 +48,7 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
           style={[styles.input, { fontSize, textAlign: stacked ? 'left' : 'right' }]}
         />
         {length >= COUNT_FROM && (
-          <Text
-            preset="caption"
-            maxScale={1.2}
-            color={length > LABEL_LIMIT ? colors.destructiveText : undefined}
-            tabular
-          >
+          <Text preset="caption" color={length > LABEL_LIMIT ? colors.destructiveText : undefined} tabular>
             {length}/{LABEL_LIMIT}
           </Text>
         )}

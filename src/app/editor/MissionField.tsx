@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
-import { useDisplay } from '@/components/display';
+import { useDisplay, useLargeText } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { Note } from '@/components/Note';
 import { Segmented } from '@/components/Segmented';
@@ -36,6 +36,7 @@ export function MissionField({ draft, kept, onChange, onChoosePro }: MissionFiel
   const { tryMission } = useActions();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
   const { width } = useSafeAreaFrame();
+  const largeText = useLargeText();
   const wrapped = width < ONE_ROW_WIDTH * useDisplay().fontScale;
 
   return (
@@ -62,15 +63,18 @@ export function MissionField({ draft, kept, onChange, onChoosePro }: MissionFiel
                   ? onChoosePro(missionType)
                   : onChange({ missionType })
               }
-              style={[styles.tile, wrapped && styles.wideTile, chosen && styles.chosen]}
+              style={[
+                styles.tile,
+                wrapped && styles.wideTile,
+                largeText && styles.halfTile,
+                chosen && styles.chosen,
+              ]}
             >
               <Icon name={`mdi:${icon}`} size={26} color={chosen ? colors.morning : colors.text} />
-              <Text size={width < 385 && !wrapped ? 11 : 12} maxScale={1.4}>
-                {name}
-              </Text>
+              <Text size={width < 385 && !wrapped ? 11 : 12}>{name}</Text>
               {locked && (
                 <View style={styles.lock}>
-                  <Icon name="lock-closed" size={11} color={colors.gold} />
+                  <Icon inline name="lock-closed" size={11} color={colors.gold} />
                 </View>
               )}
             </Touchable>
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
   field: { gap: space.gap },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginTop: -space.tight,
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   wideTile: { flexBasis: '30%' },
+  halfTile: { flexBasis: '45%' },
   chosen: { borderColor: colors.morning, backgroundColor: colors.morningTint },
   lock: { position: 'absolute', top: space.hair, right: space.hair },
 });

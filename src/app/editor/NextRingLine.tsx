@@ -15,7 +15,7 @@ export function NextRingLine({ draft }: NextRingLineProps) {
     return ring ? `Rings ${describeWait(ring.at, situation.now)}` : 'That time has passed';
   });
   return (
-    <Text preset="secondary" maxScale={1.5} centered>
+    <Text preset="secondary" centered>
       {line}
     </Text>
   );

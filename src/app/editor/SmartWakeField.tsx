@@ -10,6 +10,7 @@ import { space } from '@/constants/theme';
 import { SMART_WAKE_MINUTES } from '@/domain/alarms/alarm';
 import { formatTime } from '@/domain/time/words';
 import { useActions } from '@/hooks/useActions';
+import { useAnnounceChange } from '@/hooks/useAnnounceChange';
 import { useAppState, useLocale } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useServices';
 import type { PermissionStatus } from '@/services/permissions/Permissions';
@@ -67,6 +68,8 @@ export function SmartWakeSheet({
   const setTime = formatTime(time, useLocale());
   const setWindow = (wanted: number) => onChange({ smartWakeMinutes: Math.min(max, Math.max(min, wanted)) });
 
+  useAnnounceChange(minutes ? `${minutes} minutes` : 'Off');
+
   useEffect(() => {
     // Without an answer the alarm simply rings at its set time.
     if (health === 'undetermined') void Promise.allSettled([requestPermission('health')]);
@@ -91,7 +94,7 @@ export function SmartWakeSheet({
             <Text preset="time" tabular>
               {minutes} min
             </Text>
-            <Text preset="secondary" maxScale={1.4} centered>
+            <Text preset="secondary" centered>
               before {setTime} at most
             </Text>
           </View>

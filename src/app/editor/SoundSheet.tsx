@@ -28,7 +28,7 @@ export function SoundSheet({ draft, onChange, onClose }: PickerProps) {
 
   return (
     <PickerSheet title="Sound" onClose={onClose}>
-      <Text preset="secondary" maxScale={1.4} centered>
+      <Text preset="secondary" centered>
         From gentle to brutal. Tap one to hear it.
       </Text>
       <View role="radiogroup" aria-label="Sound">
@@ -52,12 +52,8 @@ export function SoundSheet({ draft, onChange, onClose }: PickerProps) {
                 color={chosen ? colors.link : colors.secondaryText}
               />
               <View style={styles.words}>
-                <Text preset="strong" maxScale={1.5}>
-                  {name}
-                </Text>
-                <Text preset="secondary" maxScale={1.5}>
-                  {character}
-                </Text>
+                <Text preset="strong">{name}</Text>
+                <Text preset="secondary">{character}</Text>
               </View>
               {chosen && <Icon name="checkmark" size={22} color={colors.link} />}
             </Touchable>

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { useCramped } from '@/components/display';
 import { Header } from '@/components/Header';
+import { Pinned } from '@/components/Pinned';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { colors } from '@/constants/theme';
 import { PROGRESS_HOLD } from '@/domain/mornings/timing';
@@ -28,14 +30,20 @@ export interface Surroundings {
 
 export const SurroundingsContext = createContext<Surroundings>({ sound: null, onWayOut: null });
 
-interface MissionFrameProps extends Pick<ScreenProps, 'backdrop' | 'footer' | 'contentStyle' | 'scrollRef'> {
+interface MissionFrameProps extends Pick<ScreenProps, 'backdrop' | 'footer' | 'contentStyle'> {
   title: string;
   children?: ReactNode;
 }
 
 /** What every mission is drawn in: the header, the time left, the state of the sound and the way out. */
-export function MissionFrame({ title, footer, ...screen }: MissionFrameProps) {
+export function MissionFrame({ title, footer, children, ...screen }: MissionFrameProps) {
   const { sound, onBack, onWayOut } = use(SurroundingsContext);
+  const cramped = useCramped();
+  const soundLine = sound && (
+    <View style={styles.sound}>
+      <Chip {...SOUND_LINES[sound]} color={colors.softText} />
+    </View>
+  );
   return (
     <Screen
       {...screen}
@@ -44,35 +52,27 @@ export function MissionFrame({ title, footer, ...screen }: MissionFrameProps) {
         <>
           {/* On top, so that it never appears under a finger that is tapping the mission's own controls. */}
           {onWayOut && <Button title="Do hard math instead" variant="secondary" onPress={onWayOut} />}
-          {sound && (
-            <View style={styles.sound}>
-              <Chip {...SOUND_LINES[sound]} color={colors.softText} maxScale={1} />
-            </View>
-          )}
+          {!cramped && soundLine}
           {footer}
         </>
       }
-    />
+    >
+      <Pinned>
+        {children}
+        {cramped && soundLine}
+      </Pinned>
+    </Screen>
   );
 }
 
 function TimeLeft() {
   const left = useTimeLeft();
-  if (left === null) return <Chip text="Practice" maxScale={1} style={styles.time} />;
+  if (left === null) return <Chip text="Practice" style={styles.time} />;
   const text = formatStopwatch(left);
-  return (
-    <Chip
-      accessible
-      role="timer"
-      aria-label={`${text} left`}
-      text={text}
-      maxScale={1.15}
-      style={styles.time}
-    />
-  );
+  return <Chip accessible role="timer" aria-label={`${text} left`} text={text} style={styles.time} />;
 }
 
 const styles = StyleSheet.create({
   sound: { alignItems: 'center' },
-  time: { backgroundColor: colors.card },
+  time: { paddingHorizontal: 10, backgroundColor: colors.card },
 });

@@ -40,7 +40,7 @@ export function Panel({ step: { title, text, Art }, direction, dawn }: PanelProp
           <Text role="heading" preset="title" centered>
             {title}
           </Text>
-          <Text color={colors.softText} maxScale={1.4} centered>
+          <Text color={colors.softText} centered>
             {text}
           </Text>
         </Entrance>

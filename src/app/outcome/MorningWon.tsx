@@ -53,9 +53,7 @@ export function MorningWon({ verdict, onDone }: VerdictProps) {
             <Text preset="section" size={12} color={colors.gold}>
               Achievement unlocked
             </Text>
-            <Text weight="bold" maxScale={1.6}>
-              {title}
-            </Text>
+            <Text weight="bold">{title}</Text>
           </View>
         </Card>
       ))}

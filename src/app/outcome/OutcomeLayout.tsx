@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useFirstFocus } from '@/components/focus';
 import { Glow } from '@/components/Glow';
 import { Icon, type IconName } from '@/components/Icon';
 import { across, useGlide } from '@/components/motion';
@@ -32,6 +33,7 @@ export function OutcomeLayout({
   children,
 }: OutcomeLayoutProps) {
   const { height } = useSafeAreaFrame();
+  const heading = useFirstFocus<View>();
   const risen = useGlide(1, { from: 0, duration: 700 });
   return (
     <Screen
@@ -58,10 +60,12 @@ export function OutcomeLayout({
         >
           <Icon name={icon} size={Math.round(height * 0.115)} color={iconColor} />
         </Animated.View>
-        <Text role="heading" preset="hero" size={36} maxScale={1} centered>
-          {title}
-        </Text>
-        <Text color={colors.softText} maxScale={1.4} centered style={styles.summary}>
+        <View ref={heading} accessible role="heading">
+          <Text preset="hero" size={36} centered>
+            {title}
+          </Text>
+        </View>
+        <Text color={colors.softText} centered style={styles.summary}>
           {summary}
         </Text>
       </View>

@@ -36,7 +36,7 @@ export function StreakCard({ verdict: { morning, mornings, counted, streakBefore
         <Icon name="flame" size={34} color={current > 0 ? colors.morning : colors.secondaryText} />
         {changed && (
           <>
-            <Text size={28} maxScale={1} color={colors.secondaryText}>
+            <Text size={28} color={colors.secondaryText}>
               {streakBefore}
             </Text>
             <Icon name="arrow-forward" color={colors.secondaryText} />
@@ -47,9 +47,7 @@ export function StreakCard({ verdict: { morning, mornings, counted, streakBefore
             {current}
           </Text>
         </Animated.View>
-        <Text color={colors.secondaryText} maxScale={1.4}>
-          day streak
-        </Text>
+        <Text color={colors.secondaryText}>day streak</Text>
       </View>
       <WeekStrip
         days={weekOf(morning.date, situation.mornings, situation.restDays)}

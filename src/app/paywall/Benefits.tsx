@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useDisplay } from '@/components/display';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
@@ -16,21 +15,14 @@ interface BenefitsProps {
 }
 
 export function Benefits({ benefits }: BenefitsProps) {
-  const iconSize = 22 * Math.min(useDisplay().fontScale, 1.4);
   return (
     <View role="list" style={styles.list}>
       {benefits.map(({ icon, title, caveat }) => (
         <View key={icon} accessible role="listitem" style={styles.benefit}>
-          <Icon name={icon} size={iconSize} color={colors.morning} />
+          <Icon name={icon} inline size={22} color={colors.morning} />
           <View style={styles.words}>
-            <Text size={16} maxScale={1.5}>
-              {title}
-            </Text>
-            {caveat ? (
-              <Text size={13} maxScale={1.5}>
-                {caveat}
-              </Text>
-            ) : null}
+            <Text size={16}>{title}</Text>
+            {caveat ? <Text size={13}>{caveat}</Text> : null}
           </View>
         </View>
       ))}

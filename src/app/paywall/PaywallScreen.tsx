@@ -53,13 +53,13 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
   }, [done, navigation]);
 
   const price = chosen && (
-    <Text preset="caption" size={13} maxScale={1.4} color={colors.softText} centered>
+    <Text preset="secondary" color={colors.softText} centered>
       {describePrice(chosen)}
     </Text>
   );
   const smallPrint = (
     <View>
-      <Text preset="caption" maxScale={1.6} centered style={styles.twoLines}>
+      <Text preset="caption" centered style={styles.twoLines}>
         {chosen && describeCharge(chosen, device.platform)}
       </Text>
       <View style={styles.links}>

@@ -21,11 +21,7 @@ export function PlanCard({ product, saving, chosen, disabled, onPress }: PlanCar
   const stacked = useLargeText();
   const name = PLAN_NAMES[product.plan];
   const tag = saving === null ? null : `Save ${saving}%`;
-  const price = (
-    <Text preset="heading" maxScale={1.4}>
-      {product.displayPrice}
-    </Text>
-  );
+  const price = <Text preset="heading">{product.displayPrice}</Text>;
   return (
     <Touchable
       role="radio"
@@ -42,21 +38,17 @@ export function PlanCard({ product, saving, chosen, disabled, onPress }: PlanCar
       />
       <View style={styles.words}>
         <View style={styles.name}>
-          <Text preset="strong" maxScale={1.5}>
-            {name}
-          </Text>
+          <Text preset="strong">{name}</Text>
           {tag && (
             <View style={styles.tag}>
-              <Text preset="label" size={12} maxScale={1.4} color={colors.morning}>
+              <Text preset="label" size={12} color={colors.morning}>
                 {tag}
               </Text>
             </View>
           )}
         </View>
         {stacked && price}
-        <Text preset="secondary" maxScale={1.5}>
-          {describeRenewal(product)}
-        </Text>
+        <Text preset="secondary">{describeRenewal(product)}</Text>
       </View>
       {!stacked && price}
     </Touchable>

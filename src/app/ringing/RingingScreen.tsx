@@ -4,6 +4,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { Button } from '@/components/Button';
 import { deferred } from '@/components/deferred';
+import { useFirstFocus } from '@/components/focus';
+import { Pinned } from '@/components/Pinned';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useBackButton } from '@/components/useBackButton';
@@ -42,6 +44,7 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
   const [shown, setShown] = useState(false);
   const [skipping, setSkipping] = useState(false);
 
+  const heading = useFirstFocus<View>();
   const isTest = run.purpose === 'test';
   const mission = performedMission(run);
   const countsReps = MISSIONS[mission.missionType].unit === 'reps';
@@ -94,25 +97,33 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
       sheet={skipping && <SkipSheet skipsLeft={skipsLeft ?? 0} onClose={() => setSkipping(false)} />}
     >
       <View style={styles.above} />
-      <Text preset="strong" size={19} maxScale={1.2} centered>
-        {formatDate(date, 'long', locale)}
-      </Text>
-      <View accessible role="heading" aria-label={formatTime(time, locale)} style={styles.clock}>
-        <Text preset="clock" size={Math.min(104, width / 4)} tabular>
-          {digits}
+      <Pinned>
+        <Text preset="strong" size={19} maxScale={1.4} centered>
+          {formatDate(date, 'long', locale)}
         </Text>
-        {period && (
-          <Text size={24} maxScale={1}>
-            {period}
+        <View
+          ref={heading}
+          accessible
+          role="heading"
+          aria-label={formatTime(time, locale)}
+          style={styles.clock}
+        >
+          <Text preset="clock" size={Math.min(104, width / 4)} tabular>
+            {digits}
           </Text>
-        )}
-      </View>
-      {run.label ? (
-        <Text size={22} maxScale={1.1} centered style={styles.label}>
-          {run.label}
-        </Text>
-      ) : null}
-      <Stakes />
+          {period && (
+            <Text size={24} maxScale={1}>
+              {period}
+            </Text>
+          )}
+        </View>
+        {run.label ? (
+          <Text size={22} maxScale={1.2} centered style={styles.label}>
+            {run.label}
+          </Text>
+        ) : null}
+        <Stakes />
+      </Pinned>
       <View style={styles.below} />
     </Screen>
   );

@@ -23,11 +23,11 @@ export function Stakes() {
   return (
     <View style={styles.stakes}>
       {left === null ? (
-        <Chip text="Test alarm · nothing is recorded" maxScale={1.2} />
+        <Chip text="Test alarm · nothing is recorded" />
       ) : (
-        <Chip role="timer" icon="flame" text={`${formatStopwatch(left)} left to ${stake}`} maxScale={1.2} />
+        <Chip role="timer" icon="flame" text={`${formatStopwatch(left)} left to ${stake}`} />
       )}
-      {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} maxScale={1.2} />}
+      {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} />}
     </View>
   );
 }

@@ -37,9 +37,7 @@ export function ProStatus() {
           {entitlement.isPro ? 'Pro' : 'Free'}
         </Text>
       </Text>
-      <Text size={15} maxScale={1.5}>
-        {plan}
-      </Text>
+      <Text size={15}>{plan}</Text>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Note } from '@/components/Note';
 import { Section } from '@/components/Section';
+import { WeekCard } from '@/components/WeekCard';
 import { WeekdayPicker } from '@/components/WeekdayPicker';
 import { space } from '@/constants/theme';
 import { chosenRestDays, REST_DAY_LIMIT } from '@/domain/streaks/restDays';
@@ -21,7 +21,7 @@ export function RestDaySettings() {
       aside={`${days.length} of ${REST_DAY_LIMIT}`}
       footnote="A rest day with no alarm keeps your streak. An alarm set for that day still rings and counts. Changes apply from tomorrow."
     >
-      <Card style={styles.card}>
+      <WeekCard style={styles.card}>
         <WeekdayPicker
           label="Rest days"
           days={days}
@@ -29,7 +29,7 @@ export function RestDaySettings() {
           onChange={(chosen) => attempt(() => setRestDays(chosen))}
         />
         {refusal && <Note tone="error">{refusal.message}</Note>}
-      </Card>
+      </WeekCard>
     </Section>
   );
 }

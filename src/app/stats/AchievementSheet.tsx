@@ -38,23 +38,15 @@ export function AchievementSheet({ standing, onUpgrade, onClose }: AchievementSh
         <Medal standing={standing} size={104} />
       </View>
       <View style={styles.words}>
-        <Text maxScale={1.5} centered>
-          {rules.how}
-        </Text>
-        <Text
-          preset="label"
-          size={15}
-          maxScale={1.5}
-          color={unlockedAt ? colors.gold : colors.morning}
-          centered
-        >
+        <Text centered>{rules.how}</Text>
+        <Text preset="label" size={15} color={unlockedAt ? colors.gold : colors.morning} centered>
           {unlockedAt
             ? `Unlocked ${formatDate(dateAt(Date.parse(unlockedAt), clock.offsetAt), 'withYear', locale)}`
             : `${formatCount(reached)} of ${formatCount(rules.goal)}`}
         </Text>
       </View>
       {needsPro && (
-        <Text preset="secondary" maxScale={1.5} centered>
+        <Text preset="secondary" centered>
           {reached === rules.goal
             ? 'You’ve earned this one. It unlocks with Pro.'
             : 'It unlocks with Pro. Your progress counts either way.'}

@@ -18,7 +18,7 @@ interface AchievementsProps {
 }
 
 export function Achievements({ onOpen }: AchievementsProps) {
-  const cell = useLargeText() ? styles.half : styles.third;
+  const asList = useLargeText();
   const { achievements, entitlement, ...history } = useAppState(
     ({ achievements, earlier, entitlement, mornings, preferences }) => ({
       achievements,
@@ -40,19 +40,21 @@ export function Achievements({ onOpen }: AchievementsProps) {
           const { rules, reached, unlockedAt, needsPro } = standing;
           const progress = unlockedAt ? 'Unlocked' : `${formatCount(reached)} / ${formatCount(rules.goal)}`;
           return (
-            <View key={rules.key} style={cell}>
+            <View key={rules.key} style={asList ? styles.whole : styles.third}>
               <Touchable
                 aria-label={`${rules.title}, ${progress.replace('/', 'of')}${needsPro ? ', Pro' : ''}`}
                 onPress={() => onOpen(standing)}
-                style={styles.tile}
+                style={[styles.tile, asList && styles.inLine]}
               >
                 <Medal standing={standing} size={52} />
-                <Text size={13} maxScale={1.5} centered style={styles.title}>
-                  {rules.title}
-                </Text>
-                <Text preset="caption" maxScale={1.5} centered>
-                  {progress}
-                </Text>
+                <View style={asList && styles.words}>
+                  <Text size={13} centered={!asList}>
+                    {rules.title}
+                  </Text>
+                  <Text preset="caption" centered={!asList}>
+                    {progress}
+                  </Text>
+                </View>
                 {needsPro && (
                   <View style={styles.lock}>
                     <Icon name="lock-closed" size={13} color={colors.gold} />
@@ -70,16 +72,18 @@ export function Achievements({ onOpen }: AchievementsProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.hair },
   third: { width: '33.33%' },
-  half: { width: '50%' },
+  whole: { width: '100%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    gap: space.tight,
     margin: space.hair,
     paddingHorizontal: space.hair,
     paddingVertical: space.gap,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  title: { marginTop: space.tight },
+  inLine: { flexDirection: 'row', gap: space.gap, paddingHorizontal: space.margin },
+  words: { flex: 1 },
   lock: { position: 'absolute', top: space.tight, right: space.tight },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useLargeText } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -23,6 +24,8 @@ interface CalendarDayProps {
 
 export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDayProps) {
   const { width } = useSafeAreaFrame();
+  // A time can't grow in a seventh of the screen. It is a tap away, in the day's sheet.
+  const largeText = useLargeText();
   const { date, mark } = day;
   const { icon, ink } = DAY_MARKS[mark];
   return (
@@ -40,16 +43,18 @@ export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDa
           date === today && styles.today,
         ]}
       >
-        <Text size={13} maxScale={1.2} color={morning ? colors.text : colors.secondaryText}>
+        <Text size={13} maxScale={1.7} color={morning ? colors.text : colors.secondaryText}>
           {Number(date.slice(-2))}
         </Text>
         <View style={styles.mark}>
-          {morning?.upAt ? (
-            <Text preset="label" size={Math.min(13, width / 30)} maxScale={1} color={colors.morning}>
+          {morning?.upAt && !largeText ? (
+            <Text preset="label" size={Math.min(13, width / 27)} maxScale={1} color={colors.morning}>
               {clockFace(morning.upAt, locale).digits}
             </Text>
           ) : (
-            icon && <Icon name={icon} size={15} color={ink} />
+            icon && (
+              <Icon name={icon} size={largeText ? 18 : 15} color={mark === 'won' ? colors.morning : ink} />
+            )
           )}
         </View>
       </View>
@@ -60,7 +65,7 @@ export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDa
 const styles = StyleSheet.create({
   target: { padding: 1.5 },
   day: {
-    height: 47,
+    minHeight: 47,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.segment,

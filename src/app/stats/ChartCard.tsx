@@ -16,10 +16,10 @@ export function ChartCard({ title, figure, children }: ChartCardProps) {
   return (
     <Card>
       <View style={styles.top}>
-        <Text role="heading" aria-level={2} preset="strong" maxScale={1.5}>
+        <Text role="heading" aria-level={2} preset="strong">
           {title}
         </Text>
-        <Text preset="heading" size={22} maxScale={1.4} color={colors.morning}>
+        <Text preset="heading" size={22} color={colors.morning}>
           {figure}
         </Text>
       </View>

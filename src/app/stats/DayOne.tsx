@@ -25,13 +25,11 @@ export function DayOne({ onAddAlarm }: DayOneProps) {
         <Text role="heading" aria-level={2} preset="title" size={26}>
           Day one is ahead
         </Text>
-        <Text size={15} maxScale={1.5}>
-          Win one morning to start your streak and unlock your first achievement.
-        </Text>
+        <Text size={15}>Win one morning to start your streak and unlock your first achievement.</Text>
       </View>
       <View style={styles.ground}>
         {firstRing ? (
-          <Text size={15} maxScale={1.5} style={styles.next}>
+          <Text size={15} style={styles.next}>
             First alarm: {firstRing}
           </Text>
         ) : (

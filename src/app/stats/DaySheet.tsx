@@ -51,7 +51,7 @@ export function DaySheet({ date, today, mornings, onClose }: DaySheetProps) {
       footer={<Button variant="secondary" title="Done" onPress={onClose} />}
     >
       {rung.length === 0 && (
-        <Text preset="secondary" size={16} maxScale={1.5} centered>
+        <Text preset="secondary" size={16} centered>
           {rest ? 'A rest day. Having no alarm keeps your streak.' : noMorning}
         </Text>
       )}
@@ -60,11 +60,9 @@ export function DaySheet({ date, today, mornings, onClose }: DaySheetProps) {
           <View accessible style={styles.outcome}>
             <MarkDot mark={morning.outcome} size={36} />
             <View style={styles.words}>
-              <Text preset="heading" maxScale={1.4}>
-                {nameMark(morning.outcome)}
-              </Text>
+              <Text preset="heading">{nameMark(morning.outcome)}</Text>
               {rung.length > 1 && (
-                <Text preset="secondary" maxScale={1.5}>
+                <Text preset="secondary">
                   {index === 0 ? 'The first alarm decides the day' : 'The day was already counted'}
                 </Text>
               )}
@@ -72,12 +70,10 @@ export function DaySheet({ date, today, mornings, onClose }: DaySheetProps) {
           </View>
           {factsOf(morning, locale).map(([name, value]) => (
             <View key={name} accessible style={styles.fact}>
-              <Text preset="secondary" size={16} maxScale={1.4}>
+              <Text preset="secondary" size={16}>
                 {name}
               </Text>
-              <Text size={16} maxScale={1.4}>
-                {value}
-              </Text>
+              <Text size={16}>{value}</Text>
             </View>
           ))}
         </Card>

@@ -28,7 +28,7 @@ export function FinishCard({ month, trend, loading }: FinishCardProps) {
   if (!trend) {
     return (
       <ChartCard title="Ring to finish" figure={loading ? '' : '—'}>
-        <Text preset="secondary" maxScale={1.6}>
+        <Text preset="secondary">
           {loading ? 'Reading your history…' : 'No won mornings to time in this month.'}
         </Text>
       </ChartCard>
@@ -40,7 +40,7 @@ export function FinishCard({ month, trend, loading }: FinishCardProps) {
     <ChartCard title="Ring to finish" figure={formatSeconds(typical)}>
       <View style={styles.change}>
         {change ? <Icon name={change < 0 ? 'trending-down' : 'trending-up'} size={18} color={color} /> : null}
-        <Text preset="secondary" maxScale={1.5} color={color} style={styles.words}>
+        <Text preset="secondary" color={color} style={styles.words}>
           {describeChange(change, nameMonth(shiftMonth(month, -1), locale))}
         </Text>
       </View>

@@ -41,21 +41,19 @@ export function LastDays({ today, onOpenDay }: HistoryProps) {
               <MarkDot mark={day.mark} size={28} />
               <View style={[styles.words, !stacked && styles.inLine]}>
                 <View>
-                  <Text size={16} maxScale={1.6}>
-                    {formatDay(day.date, today, locale)}
-                  </Text>
+                  <Text size={16}>{formatDay(day.date, today, locale)}</Text>
                   {morning && (
-                    <Text preset="caption" size={13} maxScale={1.6}>
+                    <Text preset="caption" size={13}>
                       {describeMission(morning)}
                     </Text>
                   )}
                 </View>
                 {morning?.upAt ? (
-                  <Text preset="strong" size={16} maxScale={1.6} color={colors.morning} tabular>
+                  <Text preset="strong" size={16} color={colors.morning} tabular>
                     {formatTime(morning.upAt, locale)}
                   </Text>
                 ) : (
-                  <Text preset="secondary" size={15} maxScale={1.6}>
+                  <Text preset="secondary" size={15}>
                     {day.date === today && day.mark === 'none' ? 'Not yet' : nameMark(day.mark)}
                   </Text>
                 )}

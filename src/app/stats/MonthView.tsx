@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { MonthGrid } from '@/components/MonthGrid';
+import { WeekCard } from '@/components/WeekCard';
 import { space } from '@/constants/theme';
 import { countedMornings, type MissionFilter } from '@/domain/stats/counted';
 import { finishTrend, monthCompletion } from '@/domain/stats/month';
@@ -38,7 +38,7 @@ export function MonthView({ today, filter, onOpenDay, onChooseMonth, ...choice }
   return (
     <>
       {status === 'failed' && <UnreadHistory onRetry={retry} />}
-      <Card aria-busy={loading} style={styles.calendar}>
+      <WeekCard aria-busy={loading} style={styles.calendar}>
         <MonthGrid
           {...choice}
           locale={locale}
@@ -55,7 +55,7 @@ export function MonthView({ today, filter, onOpenDay, onChooseMonth, ...choice }
           }
         />
         {first < last && <Button variant="link" title="Choose a month" onPress={onChooseMonth} />}
-      </Card>
+      </WeekCard>
       {status !== 'failed' && (
         <>
           <FinishCard month={month} trend={finishTrend(month, counted)} loading={loading} />

@@ -26,10 +26,10 @@ export function ProGlimpse({ since, onUpgrade }: ProGlimpseProps) {
   return (
     <LinearGradient colors={[colors.dusk, colors.card]} style={styles.card}>
       <View style={styles.opening}>
-        <Text role="heading" aria-level={2} preset="heading" maxScale={1.4}>
+        <Text role="heading" aria-level={2} preset="heading">
           See your whole history
         </Text>
-        <Text size={15} maxScale={1.5} color={colors.softText}>
+        <Text size={15} color={colors.softText}>
           Every morning since {formatDate(`${since}-01`, 'month', locale)} is kept on this phone. Pro shows
           them all.
         </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -22,17 +23,14 @@ interface WeekBarsProps {
 
 export function WeekBars({ weeks, loading, chosen, onChoose, locked }: WeekBarsProps) {
   const locale = useLocale();
+  const asRows = useLargeText();
+  const week = asRows ? styles.row : styles.column;
 
   function drawWeek({ monday, percent }: WeekScore) {
     const name = formatDate(monday, 'dayAndMonth', locale);
     if (locked?.mondays.includes(monday)) {
       return (
-        <Touchable
-          key={monday}
-          aria-label={`Week of ${name}: Pro`}
-          onPress={locked.onUpgrade}
-          style={styles.column}
-        >
+        <Touchable key={monday} aria-label={`Week of ${name}: Pro`} onPress={locked.onUpgrade} style={week}>
           <Bar name={name} figure="" percent={null} locked />
         </Touchable>
       );
@@ -42,7 +40,7 @@ export function WeekBars({ weeks, loading, chosen, onChoose, locked }: WeekBarsP
     const score = percent === null ? 'no mornings' : `${percent}% won`;
     const column = {
       'aria-label': `Week of ${name}: ${unknown ? 'loading' : score}`,
-      style: styles.column,
+      style: week,
       children: (
         <Bar
           name={name}
@@ -70,7 +68,7 @@ export function WeekBars({ weeks, loading, chosen, onChoose, locked }: WeekBarsP
       role={onChoose ? 'radiogroup' : 'group'}
       aria-label="Weeks"
       aria-busy={loading}
-      style={styles.chart}
+      style={asRows ? styles.rows : styles.columns}
     >
       {weeks.map(drawWeek)}
     </View>
@@ -87,16 +85,38 @@ interface BarProps {
 
 function Bar({ name, figure, percent, lit, locked }: BarProps) {
   const ink = lit ? colors.text : colors.secondaryText;
+  const lock = locked && <Icon inline name="lock-closed" size={15} color={colors.gold} />;
+  const length = `${percent ?? 0}%` as const;
+
+  if (useLargeText()) {
+    return (
+      <>
+        <View style={styles.labels}>
+          <Text preset="caption" color={ink}>
+            {name}
+          </Text>
+          {lock || (
+            <Text preset="caption" color={ink}>
+              {figure}
+            </Text>
+          )}
+        </View>
+        <View style={styles.level}>
+          <View style={[styles.bar, { width: length }, !lit && styles.dim]} />
+        </View>
+      </>
+    );
+  }
   return (
     <>
-      <Text preset="caption" maxScale={1.1} color={ink} style={styles.figure}>
+      <Text preset="caption" color={ink} style={styles.figure}>
         {figure}
       </Text>
       <View style={styles.track}>
-        {locked && <Icon name="lock-closed" size={15} color={colors.gold} />}
-        <View style={[styles.bar, { height: `${percent ?? 0}%` }, !lit && styles.dim]} />
+        {lock}
+        <View style={[styles.bar, { height: length }, !lit && styles.dim]} />
       </View>
-      <Text preset="caption" size={11} maxScale={1.1} color={ink} centered>
+      <Text preset="caption" size={11} color={ink} centered>
         {name}
       </Text>
     </>
@@ -104,9 +124,13 @@ function Bar({ name, figure, percent, lit, locked }: BarProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -space.tight },
+  rows: { gap: space.tight },
+  row: { minHeight: space.target, justifyContent: 'center', gap: 2 },
+  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  level: { height: 14, borderRadius: 6, backgroundColor: colors.raised },
+  columns: { flexDirection: 'row', marginHorizontal: -space.tight },
   column: { flex: 1, alignItems: 'center', gap: space.hair },
-  figure: { height: 18 },
+  figure: { height: 21 },
   track: {
     width: 34,
     height: 96,
@@ -118,8 +142,9 @@ const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
     left: 0,
-    right: 0,
     bottom: 0,
+    width: '100%',
+    height: '100%',
     borderRadius: 6,
     backgroundColor: colors.morning,
   },

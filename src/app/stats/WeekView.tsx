@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { WeekCard } from '@/components/WeekCard';
 import { WeekStrip } from '@/components/WeekStrip';
 import { space } from '@/constants/theme';
 import { countedMornings, type MissionFilter } from '@/domain/stats/counted';
@@ -59,8 +59,8 @@ export function WeekView({ today, firstDate, filter, onOpenDay, onUpgrade }: Wee
               })}
         />
       </ChartCard>
-      <Card>
-        <Text role="heading" aria-level={2} preset="strong" maxScale={1.5}>
+      <WeekCard>
+        <Text role="heading" aria-level={2} preset="strong">
           {chosen === thisWeek ? 'This week' : `Week of ${formatDate(chosen, 'dayAndMonth', locale)}`}
         </Text>
         <View style={styles.strip}>
@@ -71,7 +71,7 @@ export function WeekView({ today, firstDate, filter, onOpenDay, onUpgrade }: Wee
             onPressDay={(date) => onOpenDay(date, mornings)}
           />
         </View>
-      </Card>
+      </WeekCard>
     </>
   );
 }

@@ -1,19 +1,12 @@
 import { Banner, type BannerProps } from '@/components/Banner';
-import { DisplayContext, useDisplay } from '@/components/display';
 import type { Fallback } from '@/domain/missions/missionRun';
 import { MISSIONS } from '@/domain/missions/missions';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useServices';
 
-interface FallbackBannerProps {
-  /** The screen is short, and the problem needs the room more than these words do. */
-  compact: boolean;
-}
-
 /** Says why math stands in for the planned mission, unless the sleeper chose it. */
-export function FallbackBanner({ compact }: FallbackBannerProps) {
+export function FallbackBanner() {
   const { permissions } = useServices();
-  const display = useDisplay();
   const run = useAppState((state) => state.run);
   if (!run?.fallback || run.fallback === 'wayOut') return null;
 
@@ -32,9 +25,5 @@ export function FallbackBanner({ compact }: FallbackBannerProps) {
     },
     crashed: { title: 'Something went wrong, so it’s easy math today', message: 'It counts just the same.' },
   };
-  return (
-    <DisplayContext value={compact ? { ...display, fontScale: Math.min(1, display.fontScale) } : display}>
-      <Banner {...banners[run.fallback]} />
-    </DisplayContext>
-  );
+  return <Banner {...banners[run.fallback]} />;
 }

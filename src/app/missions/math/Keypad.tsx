@@ -16,7 +16,7 @@ export function Keypad({ keyHeight, onDigit, onBackspace, onSubmit }: KeypadProp
   const row = [styles.row, { height: keyHeight }];
   const digitKey = (digit: number) => (
     <Touchable key={digit} aria-label={String(digit)} onPress={() => onDigit(digit)} style={styles.key}>
-      <Text preset="title" weight="semibold" maxScale={1.15}>
+      <Text preset="title" weight="semibold">
         {digit}
       </Text>
     </Touchable>

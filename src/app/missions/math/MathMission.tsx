@@ -1,7 +1,7 @@
-import { useEffect, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useTextScale } from '@/components/display';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { speakProblem } from '@/domain/missions/math/problem';
@@ -17,16 +17,13 @@ export function MathMission(props: MathProps) {
   const { width, height } = useSafeAreaFrame();
   const roomy = height >= 700;
 
-  // On a small phone with large text, the banner can push the answer out of sight.
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (typed) scroll.current?.scrollToEnd();
-  }, [typed]);
+  // Above the problem, the banner would then push the answer out of sight.
+  const bannerBelow = useTextScale() > 1 && !roomy;
 
   return (
     <MissionFrame
       title={`Problem ${done + 1} of ${target}`}
-      scrollRef={scroll}
+
       contentStyle={!roomy && styles.tight}
       footer={<Keypad keyHeight={roomy ? height * 0.08 : space.target} {...keys} />}
     >
@@ -43,7 +40,7 @@ export function MathMission(props: MathProps) {
           <View key={step} style={[styles.step, step < done && styles.solved]} />
         ))}
       </View>
-      <FallbackBanner compact={!roomy} />
+      {!bannerBelow && <FallbackBanner />}
       <View style={[styles.board, !roomy && styles.tight]}>
         <Text
           role="heading"
@@ -51,6 +48,7 @@ export function MathMission(props: MathProps) {
           testID="problem"
           preset="display"
           size={Math.min(roomy ? 60 : 42, (width * 1.6) / problem.text.length)}
+          maxScale={1}
         >
           {problem.text}
         </Text>
@@ -61,12 +59,12 @@ export function MathMission(props: MathProps) {
           style={[styles.answer, { height: roomy ? 70 : 54 }, missed && styles.missed]}
         >
           {missed ? (
-            <Text preset="strong" maxScale={1.1} color={colors.destructiveText}>
+            <Text preset="strong" maxScale={1.3} color={colors.destructiveText}>
               Not quite. Try this one
             </Text>
           ) : (
             <>
-              <Text testID="answer" size={40} maxScale={1} tabular>
+              <Text testID="answer" size={40} tabular>
                 {typed}
               </Text>
               <View style={styles.caret} />
@@ -74,6 +72,7 @@ export function MathMission(props: MathProps) {
           )}
         </View>
       </View>
+      {bannerBelow && <FallbackBanner />}
     </MissionFrame>
   );
 }
@@ -89,7 +88,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.hair,
-    width: 240,
+    minWidth: 240,
+    paddingHorizontal: space.gap,
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.text,

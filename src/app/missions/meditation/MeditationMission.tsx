@@ -48,7 +48,7 @@ export function MeditationMission(props: MissionProps) {
 
   const footer = {
     breathing: (
-      <Text preset="secondary" maxScale={1.3} centered>
+      <Text preset="secondary" centered>
         Leave the app and the alarm rings again.
       </Text>
     ),
@@ -77,7 +77,7 @@ export function MeditationMission(props: MissionProps) {
         >
           <Glow size={size * 0.74} color={colors.button} centre={0.9} rim={0.4} />
         </Animated.View>
-        <Text weight="semibold" size={size * 0.08} maxScale={1.3}>
+        <Text weight="semibold" size={size * 0.08}>
           {prompt}
         </Text>
       </ProgressRing>
@@ -93,7 +93,7 @@ export function MeditationMission(props: MissionProps) {
             {formatStopwatch(sitting.secondsLeft * SECOND)}
           </Text>
         ) : (
-          <Text size={20} maxScale={1.2} color={colors.softText} centered tabular>
+          <Text size={20} maxScale={1.3} color={colors.softText} centered tabular>
             {sitting.phase === 'waking'
               ? `Tap within ${sitting.secondsLeft} s, or the minute starts over.`
               : 'The minute counts only if you tap when it ends.'}

@@ -60,7 +60,7 @@ export function Coach({ exercise, session }: CoachProps) {
         {title}
       </Text>
       {advice ? (
-        <Text maxScale={1.2} centered color={colors.softText}>
+        <Text maxScale={1.35} centered color={colors.softText}>
           {advice}
         </Text>
       ) : (
@@ -68,7 +68,7 @@ export function Coach({ exercise, session }: CoachProps) {
           <DepthGauge session={session} />
           <View style={styles.privacy}>
             <Icon name="lock-closed" size={13} color={colors.secondaryText} />
-            <Text preset="secondary" maxScale={1.1}>
+            <Text preset="secondary" centered style={styles.promise}>
               Video never leaves this phone
             </Text>
           </View>
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: 'rgba(0, 0, 0, 0.86)',
   },
+  promise: { flexShrink: 1 },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.hair },
 });

@@ -33,7 +33,7 @@ export function RepCount({ done, target, turns }: RepCountProps) {
             preset="title"
             weight="semibold"
             size={size * 0.13}
-            maxScale={1}
+            maxScale={1.2}
             color={colors.softText}
             centered
             tabular

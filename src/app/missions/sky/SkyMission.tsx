@@ -69,10 +69,10 @@ export function SkyMission({
         <skyClassifier.Camera onReady={onReady} onError={onCameraFailure} />
       </Viewfinder>
       <View style={styles.advice}>
-        <Text role="heading" preset={isShort ? 'heading' : 'title'} maxScale={1.15} centered>
+        <Text role="heading" preset={isShort ? 'heading' : 'title'} maxScale={1.25} centered>
           {advice.title}
         </Text>
-        <Text size={isShort ? 14 : 17} maxScale={1.3} color={colors.softText} centered>
+        <Text size={isShort ? 14 : 17} color={colors.softText} centered>
           {advice.message}
         </Text>
       </View>

@@ -43,14 +43,10 @@ export function SkyScore({ photo, photoSize }: SkyScoreProps) {
         style={styles.score}
       >
         <View style={styles.figures}>
-          <Text preset="heading" maxScale={1.2} color={photo ? color : colors.text} tabular>
+          <Text preset="heading" color={photo ? color : colors.text} tabular>
             {photo ? `${skyPercent(fraction)}% sky` : `${NEEDED}% sky to win`}
           </Text>
-          {photo && (
-            <Text preset="secondary" maxScale={1.2}>
-              {NEEDED}% needed
-            </Text>
-          )}
+          {photo && <Text preset="secondary">{NEEDED}% needed</Text>}
         </View>
         <View>
           <View style={styles.track}>
@@ -58,9 +54,7 @@ export function SkyScore({ photo, photoSize }: SkyScoreProps) {
           </View>
           <View style={styles.mark} />
         </View>
-        <Text preset="caption" maxScale={1.2}>
-          Photos are never kept or sent
-        </Text>
+        <Text preset="caption">Photos are never kept or sent</Text>
       </View>
     </Card>
   );

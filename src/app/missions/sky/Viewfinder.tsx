@@ -27,7 +27,7 @@ export function Viewfinder({ starting, children }: ViewfinderProps) {
           <Path d={CORNERS} fill="none" stroke={colors.text} strokeWidth={0.8} strokeLinecap="round" />
         </Svg>
         {starting && (
-          <Text preset="secondary" maxScale={1.2} centered style={styles.starting}>
+          <Text preset="secondary" centered style={styles.starting}>
             Starting the camera…
           </Text>
         )}
