@@ -9,7 +9,7 @@ interface Exported {
   assets: { path: string; ext: string }[];
 }
 
-const FOLDER = path.join(ROOT, 'dist/phone');
+const FOLDER = path.join(ROOT, process.argv[2] ?? 'dist/phone');
 const SHIPPED = /^\/?(index\.ts$|(src|modules|assets|node_modules)\/|\0|__prelude__)/;
 const BROWSER_ONLY = /node_modules\/(react-native-web|react-dom|@litertjs)\//;
 

@@ -163,6 +163,8 @@ export function remoteControl(browser: BrowserPhone) {
 
     settle: () => run(() => {}),
     inspect: () => browser.read((phone) => phone.inspect()),
+    /** How many timers the app has set that are still to run. */
+    appTimers: () => browser.read(({ app }) => app?.timers.waiting ?? 0),
     /** What the app has said through the screen reader. */
     announcements: () => browser.read(({ feedback }) => feedback.announcements),
   };
