@@ -4,6 +4,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { deferred } from '@/components/deferred';
 import { DisplayContext } from '@/components/display';
+import type { MissionRun } from '@/domain/missions/missionRun';
+import { isNews } from '@/domain/mornings/verdict';
 import type { LinkTarget } from '@/domain/widgets/links';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
@@ -11,6 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import type { AppState } from '@/store/state';
 
 import { CrashScreen } from './CrashScreen';
+import { useWayOut } from './missions/useWayOut';
 import { useLinks } from './navigation/useLinks';
 import { RingingScreen } from './ringing/RingingScreen';
 
@@ -43,6 +46,7 @@ export function Stage() {
   if (started !== null && started !== scene) setStarted(null);
 
   useLinks((target, state) => {
+    if (state.verdict && !isNews(state.verdict)) dismissVerdict();
     if (!state.run) setLink(target);
     else if (target === 'mission') setStarted(sceneOf(state));
   });
@@ -68,8 +72,14 @@ export function Stage() {
           onLinkFollowed={() => setLink(null)}
         />
       );
-    if (started || run.purpose === 'try') return <MissionScreen run={run} onBack={() => setStarted(null)} />;
-    return <RingingScreen run={run} onShown={preloadMission} onStart={() => setStarted(scene)} />;
+    return (
+      <RunScreens
+        run={run}
+        started={started !== null || run.purpose === 'try'}
+        onStart={() => setStarted(scene)}
+        onBack={() => setStarted(null)}
+      />
+    );
   }
 
   return (
@@ -87,4 +97,17 @@ export function Stage() {
       </ErrorBoundary>
     </DisplayContext>
   );
+}
+
+interface RunScreensProps {
+  run: MissionRun;
+  started: boolean;
+  onStart: () => void;
+  onBack: () => void;
+}
+
+function RunScreens({ run, started, onStart, onBack }: RunScreensProps) {
+  const wayOut = useWayOut(run, started);
+  if (started) return <MissionScreen run={run} wayOut={wayOut} onBack={onBack} />;
+  return <RingingScreen run={run} onShown={preloadMission} onStart={onStart} />;
 }

@@ -83,6 +83,42 @@ test('the sky’s way out takes three failed photos as well', async () => {
   expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
 });
 
+test('going back to Ringing or leaving the app pauses the two minutes, and keeps the failed photos', async () => {
+  const { phone, press, skyClassifier } = await start(await renderDaywon(), 'sky');
+  skyClassifier.script(0.05, 0.05, 0.05);
+  for (let photos = 0; photos < 3; photos++) await press('Take photo');
+  await phone.advanceBy(50_000, 0);
+  await press('Back');
+  await phone.advanceBy(180_000, 0);
+  await press(/^Start mission/);
+  await phone.advanceBy(50_000, 0);
+  await phone.leaveApp();
+  await phone.advanceBy(180_000);
+  await phone.openApp();
+  await phone.advanceBy(19_000, 0);
+  expect(screen.queryByText(WAY_OUT)).toBeNull();
+  await phone.advanceBy(1000);
+  await press('Back');
+  await press(/^Start mission/);
+  expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
+});
+
+test('a rep starts the two minutes again, and so does a real ring after a rehearsal', async () => {
+  const { phone, press } = await renderDaywon();
+  await phone.addAlarm({ time: '06:03' });
+  await phone.act((actions) => actions.tryMission(phone.inspect().alarms[0]));
+  await phone.advanceBy(120_000, 5000);
+  expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
+  await phone.advanceBy(60_000, 5000);
+  await press(/^Start mission/);
+  await phone.advanceBy(119_000, 0);
+  await phone.act((actions) => actions.recordProgress(1));
+  await phone.advanceBy(119_000, 0);
+  expect(screen.queryByText(WAY_OUT)).toBeNull();
+  await phone.advanceBy(1000);
+  expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
+});
+
 test('with a screen reader the way out is there at once', async () => {
   const app = await renderDaywon();
   app.phone.device.change({ screenReader: true });

@@ -15,7 +15,7 @@ import { RepsMission } from './reps/RepsMission';
 import { SkyMission } from './sky/SkyMission';
 import { useCamera } from './useCamera';
 import { useProgress } from './useProgress';
-import { useWayOut } from './useWayOut';
+import type { WayOut } from './useWayOut';
 
 const MISSION_SCREENS: Record<MissionType, ComponentType<MissionProps>> = {
   pushups: RepsMission,
@@ -27,17 +27,17 @@ const MISSION_SCREENS: Record<MissionType, ComponentType<MissionProps>> = {
 
 interface MissionScreenProps {
   run: MissionRun;
+  wayOut: WayOut;
   /** Back to Ringing. */
   onBack: () => void;
 }
 
-export function MissionScreen({ run, onBack }: MissionScreenProps) {
+export function MissionScreen({ run, wayOut: { offered, onFailedPhoto }, onBack }: MissionScreenProps) {
   const { fallBack, leaveRehearsal } = useActions();
   const mission = performedMission(run);
   const target = missionTarget(mission);
   const { onProgress, ring } = useProgress(target);
   const { waiting, ...camera } = useCamera(mission.missionType);
-  const { offered, onFailedPhoto } = useWayOut(mission.missionType, run.done);
 
   const rings = run.purpose !== 'try';
   function backToRinging() {

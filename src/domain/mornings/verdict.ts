@@ -2,7 +2,9 @@ import * as z from 'zod/v3';
 
 import type { RestDays } from '../streaks/restDays';
 import { countMornings, streakOn, type StreakState } from '../streaks/streak';
+import type { Instant } from '../time/wallClock';
 import { firstMornings, type Morning, morningSchema } from './morning';
+import { OUTCOME_LENGTH } from './timing';
 
 /** What the screen after a ring has to say. */
 export const verdictSchema = z.object({
@@ -40,3 +42,21 @@ export function verdictBetween(
     streakBefore: streakOn(streak, first.date, restDays),
   };
 }
+
+/** A loss happens without the sleeper. A win or a skip was their own doing, so they have seen it. */
+export const isNews = ({ morning }: Verdict): boolean => morning.outcome === 'lost';
+
+/** Someone who locked the phone on "Morning won" wants Alarms by the evening. */
+export const isOutdated = (verdict: Verdict, now: Instant): boolean =>
+  !isNews(verdict) && now - Date.parse(verdict.morning.settledAt ?? verdict.morning.rangAt) >= OUTCOME_LENGTH;
+
+/** Mornings lost one after another, with nobody looking, get one screen. */
+export const afterUnseen = (unseen: Verdict | null, verdict: Verdict): Verdict =>
+  unseen && isNews(unseen) && isNews(verdict)
+    ? {
+        ...verdict,
+        mornings: unseen.mornings + verdict.mornings,
+        counted: unseen.counted || verdict.counted,
+        streakBefore: unseen.streakBefore,
+      }
+    : verdict;

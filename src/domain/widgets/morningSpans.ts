@@ -1,17 +1,13 @@
 import type { UpcomingRing } from '../alarms/upcoming';
 import { performedMission } from '../missions/missionRun';
 import { isPending, type Morning } from '../mornings/morning';
-import { MORNING_LENGTH } from '../mornings/timing';
+import { MORNING_LENGTH, OUTCOME_LENGTH } from '../mornings/timing';
 import { shownStreak, type Situation } from '../Situation';
-import { HOUR } from '../time/units';
 import { type Instant, toIso } from '../time/wallClock';
 import { LOST_CARD, outcomeCard, ringingCard } from './cards';
 import type { Deck } from './Deck';
 import type { MorningSpan } from './format';
 import { fixedMoment, wallMoment } from './moment';
-
-/** How long a widget shows an outcome, unless another alarm rings first. */
-export const OUTCOME_LENGTH = 2 * HOUR;
 
 export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Situation): Instant =>
   deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
