@@ -108,6 +108,44 @@ test('an alarm that joins leaves the mission open, and the win says that it sett
   expect(screen.getByLabelText('1 day streak, was 0')).toBeOnTheScreen();
 });
 
+test.each([
+  ['two hours later', 2 * 3_600_000, undefined],
+  ['from a widget', 0, 'daywon://alarms'],
+])('opening the app %s passes over a win that was left showing, but never a loss', async (_, away, link) => {
+  const { phone, ring } = await renderDaywon();
+  async function comeBack() {
+    await phone.lock();
+    await phone.advanceBy(away);
+    await phone.openApp(link);
+  }
+  await ring();
+  await phone.act((actions) => actions.finishMission());
+  await phone.lock();
+  await phone.openApp();
+  expect(heading('Morning won')).toBeOnTheScreen();
+  await comeBack();
+  expect(heading('Alarms')).toBeOnTheScreen();
+
+  await ring();
+  await phone.advanceBy(30 * 60_000, 0);
+  await comeBack();
+  expect(heading('Morning lost')).toBeOnTheScreen();
+});
+
+test.each(['ios', 'android'])(
+  'on %s, mornings lost unseen share a screen that names the streak they ended',
+  async (platform) => {
+    const { phone, ring } = await renderDaywon({ platform });
+    await ring({ repeatDays: [1, 2, 3, 4] });
+    await phone.act((actions) => actions.finishMission());
+    await phone.lock();
+    await phone.advanceTo('2027-01-15T12:00:00-05:00');
+    await phone.openApp();
+    expect(screen.getByText(/^All 3 .* lost/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 day streak, was 1')).toBeOnTheScreen();
+  },
+);
+
 test('an emergency skip asks first, and is disabled at "0 left"', async () => {
   const { phone, buyPro, press, ring } = await renderDaywon();
   await buyPro();

@@ -1,7 +1,7 @@
 import { newlyUnlocked } from '@/domain/achievements/achievements';
 import { isPending } from '@/domain/mornings/morning';
 import type { Mornings } from '@/domain/mornings/transitions';
-import { verdictBetween } from '@/domain/mornings/verdict';
+import { afterUnseen, isOutdated, verdictBetween } from '@/domain/mornings/verdict';
 import type { Instant } from '@/domain/time/wallClock';
 
 import { tallyOf } from '../selectors';
@@ -12,14 +12,16 @@ export function showMornings(state: AppState, { mornings, run }: Mornings, now: 
   const { achievements, earlier, entitlement, foreground, preferences } = state;
   const unlocked = newlyUnlocked(achievements, tallyOf({ ...state, mornings }), entitlement.isPro, now);
   const reached = verdictBetween(state.mornings, mornings, earlier.tally.streak, preferences.restDays);
-  const fresh = reached && { ...reached, unlocked: unlocked.map(({ key }) => key) };
+  const fresh =
+    reached && afterUnseen(state.unseenVerdict, { ...reached, unlocked: unlocked.map(({ key }) => key) });
+  const standing = state.verdict && isOutdated(state.verdict, now) ? null : state.verdict;
   const ringing = mornings.some(isPending);
   return {
     mornings,
     run,
     rehearsalFinished: state.rehearsalFinished && !ringing,
     achievements: [...achievements, ...unlocked],
-    verdict: ringing ? null : (fresh ?? state.verdict),
-    unseenVerdict: ringing || foreground ? null : (fresh ?? state.unseenVerdict),
+    verdict: ringing ? null : (fresh ?? standing),
+    unseenVerdict: foreground && !ringing ? null : (fresh ?? state.unseenVerdict),
   };
 }
