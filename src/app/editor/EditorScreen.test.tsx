@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderDaywon } from '../../../dev/renderDaywon';
 
@@ -32,6 +32,16 @@ test.each([
   expect(stored()).toMatchObject([{ time }]);
   await press(new RegExp(`^${shown}, `));
   expect(shownTime()).toBe(shown.replace(':', ' '));
+});
+
+test('turns that land before one render all count', async () => {
+  await newAlarm();
+  act(() => {
+    turn('Hour', 2);
+    turn('Minute', 3);
+    turn('AM or PM', 2);
+  });
+  expect(shownTime()).toBe('9 03 PM');
 });
 
 test('minutes wrap without moving the hour, and AM or PM stops at its ends', async () => {

@@ -21,8 +21,14 @@ function refusal(fields, context) {
   }
 }
 
-test.each(['07:60', '24:00', '', 'soon'])('the time "%s" is refused', (time) => {
+test.each(['07:60', '24:00', '7:5', '', 'soon'])('the time "%s" is refused', (time) => {
   expect(refusal({ time })).toBe('time: Choose a time between 00:00 and 23:59.');
+});
+
+test('an hour without its leading zero is the same time', () => {
+  const alarm = accept({ time: '7:00', bedtimeLockAt: '0:30' }, { isPro: true });
+  expect(alarm).toEqual(accept({ time: '07:00', bedtimeLockAt: '00:30' }, { isPro: true }));
+  expect(refusal({ time: '7:00' }, { alarms: [{ ...alarm, id: 'other' }] })).toMatch(/already rings/);
 });
 
 test('with no day chosen, the date is the next on which the time occurs', () => {

@@ -57,15 +57,20 @@ export function acceptDraft(draft: AlarmDraft & { id: string }, context: SaveCon
   return alarm;
 }
 
+const withFullHour = (time: LocalTime): LocalTime => (/^\d:/.test(time) ? `0${time}` : time);
+
 function tidy(draft: AlarmDraft, stored: Alarm | undefined, { now, offsetAt }: SaveContext): Alarm {
   const { date, ...fields } = draft;
   const repeatDays = [...new Set(draft.repeatDays)].sort();
   if (date && repeatDays.length > 0) throw new Refusal('Choose repeat days or one date, not both.', 'days');
-  const needsDate = repeatDays.length === 0 && localTimeSchema.safeParse(draft.time).success;
+  const time = withFullHour(draft.time);
+  const needsDate = repeatDays.length === 0 && localTimeSchema.safeParse(time).success;
 
   const { data, error } = alarmSchema.safeParse({
     ...fields,
-    ...(needsDate && { date: date ?? nextDateFor(draft.time, now, offsetAt) }),
+    ...(needsDate && { date: date ?? nextDateFor(time, now, offsetAt) }),
+    time,
+    bedtimeLockAt: draft.bedtimeLockAt && withFullHour(draft.bedtimeLockAt),
     repeatDays,
     label: draft.label.normalize().replace(/\s+/g, ' ').trim(),
     systemAlarmId: stored?.systemAlarmId ?? null,
