@@ -1,13 +1,13 @@
 import * as z from 'zod/v3';
 
 import { Refusal } from '../Refusal';
-import type { MonthKey } from '../time/calendar';
+import { type MonthKey, shiftMonth } from '../time/calendar';
 import { monthKeySchema } from '../time/schemas';
 
 export const SKIP_LIMIT = 3;
 
 export const skipsSchema = z.object({
-  /** One for each month in which a skip was used, so moving the date back refills nothing. */
+  /** One for each month in which a skip was used. */
   ledgers: z.array(
     z.object({ monthKey: monthKeySchema, used: z.number().int().safe(), limit: z.number().int().safe() }),
   ),
@@ -18,8 +18,13 @@ export type Skips = z.infer<typeof skipsSchema>;
 
 export const NO_SKIPS_USED: Skips = { ledgers: [], paidFor: [] };
 
-const usedIn = ({ ledgers }: Skips, month: MonthKey) =>
-  ledgers.find(({ monthKey }) => monthKey === month)?.used ?? 0;
+/** Moving the date back refills nothing. A ledger over a year ahead came from a wrong clock, and costs nothing. */
+function usedIn({ ledgers }: Skips, month: MonthKey): number {
+  const binding = ledgers.filter(
+    ({ monthKey }) => monthKey === month || (monthKey > month && monthKey <= shiftMonth(month, 12)),
+  );
+  return Math.max(0, ...binding.map(({ used }) => used));
+}
 
 export const skipsLeft = (skips: Skips, month: MonthKey): number =>
   Math.max(0, SKIP_LIMIT - usedIn(skips, month));

@@ -121,8 +121,14 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await phone.setClock(jan(32, '00:00'));
     await relaunch(phone);
     expect(phone.inspect().app.skipsLeft).toBe(3);
-    await phone.setClock(jan(20, '12:00'));
-    expect(phone.inspect().app.skipsLeft).toBe(0);
+    for (const [date, left] of [
+      ['2027-01-20', 0],
+      ['2026-12-20', 0],
+      ['2025-12-20', 3],
+    ]) {
+      await phone.setClock(`${date}T12:00Z`);
+      expect(phone.inspect().app.skipsLeft).toBe(left);
+    }
   });
 
   describe('a one-off that Smart Wake rang at 06:20', () => {
