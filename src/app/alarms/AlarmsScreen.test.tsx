@@ -98,6 +98,30 @@ test('a streak with no alarm tomorrow is warned about, and a rest day keeps it',
   expect(screen.getByLabelText('Streak: 1 day')).toBeOnTheScreen();
 });
 
+test('the warning looks past a rest day, so one visit on Friday covers the weekend', async () => {
+  const { phone, press } = await afterAWin('2027-01-15T06:00:00-05:00');
+  await press('Make Saturday a rest day');
+  expect(screen.getByText('No alarm on Sunday')).toBeOnTheScreen();
+  await press('Make Sunday a rest day');
+  expect(screen.queryByText(/^No alarm/)).toBeNull();
+  await phone.advanceTo('2027-01-18T06:00:00-05:00', 0);
+  expect(phone.inspect().app.streak).toBe(1);
+});
+
+test('a morning that a flight brings round again is warned about, until a one-off covers it', async () => {
+  const { phone, press, ring } = await renderDaywon({ now: '2027-01-14T06:00:00+09:00', zone: 'Asia/Tokyo' });
+  await ring(WEEKDAYS);
+  await phone.act((actions) => actions.finishMission());
+  await press('Start the day');
+  expect(screen.queryByText(/^No ring/)).toBeNull();
+  await phone.setZone('America/Los_Angeles');
+  expect(screen.getByText('No ring at 7:00 AM on Thursday')).toBeOnTheScreen();
+  await press('Set a one-off alarm');
+  await press('Save');
+  expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-01-14T06:59-08:00'));
+  expect(screen.queryByText(/^No ring/)).toBeNull();
+});
+
 test('after a lapse it says beforehand that a Pro mission is now push-ups', async () => {
   const { phone, buyPro } = await renderDaywon();
   await buyPro();

@@ -21,6 +21,7 @@ import { Hero } from './Hero';
 import { NoAlarms } from './NoAlarms';
 import { Notices } from './Notices';
 import { Obstacles } from './Obstacles';
+import { SpentRingWarning } from './SpentRingWarning';
 import { StreakWarning } from './StreakWarning';
 
 export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>) {
@@ -77,6 +78,7 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>) {
       {alarms.length > 0 && <Hero attempt={attempt} />}
       <Obstacles attempt={attempt} />
       <Notices attempt={attempt} onRenew={() => navigation.navigate('Paywall')} />
+      <SpentRingWarning onSetAlarm={edit} />
       <StreakWarning attempt={attempt} onSetAlarm={edit} />
       {alarms.length === 0 && !unread && <NoAlarms />}
       {[...alarms]

@@ -1,9 +1,9 @@
 import { Banner } from '@/components/Banner';
 import { type AlarmDraft, NEW_ALARM } from '@/domain/alarms/alarm';
 import { shownStreak } from '@/domain/Situation';
-import { lapseDate } from '@/domain/streaks/lapse';
+import { comingLapse, describeLapse } from '@/domain/streaks/lapse';
 import { chosenRestDays, REST_DAY_LIMIT } from '@/domain/streaks/restDays';
-import { shiftDate, weekdayOf } from '@/domain/time/calendar';
+import { weekdayOf } from '@/domain/time/calendar';
 import { MINUTE } from '@/domain/time/units';
 import { toWallClock } from '@/domain/time/wallClock';
 import { formatDate } from '@/domain/time/words';
@@ -27,10 +27,9 @@ export function StreakWarning({ attempt, onSetAlarm }: StreakWarningProps) {
   const restDays = useAppState(({ preferences }) => chosenRestDays(preferences.restDays));
   const today = useFact(() => todayOn(clock));
   const streak = useFact((situation) => shownStreak(situation).current);
-  const date = useFact((situation) => lapseDate(situation, shiftDate(todayOn(clock), 1)));
+  const date = useFact(comingLapse);
   if (!date) return null;
 
-  const day = date === today ? 'today' : 'tomorrow';
   const when = () => (date === today ? toWallClock(clock.now() + 10 * MINUTE, clock.offsetAt) : { date });
   const actions = [{ title: 'Set an alarm', onPress: () => onSetAlarm({ ...NEW_ALARM, ...when() }) }];
   // A new rest day applies from tomorrow on.
@@ -44,7 +43,7 @@ export function StreakWarning({ attempt, onSetAlarm }: StreakWarningProps) {
   return (
     <Banner
       icon="flame"
-      title={`No alarm ${day}`}
+      title={describeLapse(date, today, locale)}
       message={`That would end your ${streak}-day streak.`}
       actions={actions}
     />

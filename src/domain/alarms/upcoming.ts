@@ -1,8 +1,9 @@
 import type { Morning } from '../mornings/morning';
 import { morningId, secondMorningId } from '../mornings/morningId';
+import { MINUTE } from '../time/units';
 import type { Instant, OffsetAt } from '../time/wallClock';
-import type { Alarm } from './alarm';
-import { type Occurrence, occurrencesAfter } from './occurrence';
+import { type Alarm, SMART_WAKE_MINUTES } from './alarm';
+import { nextOccurrence, type Occurrence, occurrencesAfter } from './occurrence';
 
 export interface UpcomingRing extends Occurrence {
   alarm: Alarm;
@@ -39,6 +40,17 @@ export function* ringsOf(
     ahead ??= mornings.filter((morning) => morning.alarmId === alarm.id && morning.date >= date);
     if (!isSpent(morningId(alarm.id, { date, time }), ahead)) yield { date, time, at, alarm };
   }
+}
+
+/** A set time that a flight west, or a clock set back, has put ahead again after its morning. It won't ring twice. */
+export function spentRing({ alarms, mornings, now, offsetAt }: Outlook): UpcomingRing | null {
+  // A nearer one may only have been won early, with Smart Wake.
+  const after = now + SMART_WAKE_MINUTES.max * MINUTE;
+  const spent = alarms.flatMap((alarm) => {
+    const next = alarm.enabled && nextOccurrence(alarm, after, offsetAt);
+    return next && isSpent(morningId(alarm.id, next), mornings) ? { ...next, alarm } : [];
+  });
+  return spent.sort(bySetTime)[0] ?? null;
 }
 
 const bySetTime = (a: UpcomingRing, b: UpcomingRing) => a.at - b.at;

@@ -1,13 +1,15 @@
 import { ringsUntil } from '../alarms/upcoming';
 import { type Situation, shownStreak } from '../Situation';
-import { type LocalDate, shiftDate } from '../time/calendar';
+import { daysBetween, type LocalDate, shiftDate } from '../time/calendar';
 import { DAY } from '../time/units';
 import { dateAt, toInstant } from '../time/wallClock';
+import { formatDate, type Locale } from '../time/words';
+import { isRestDay } from './restDays';
 import { markDay } from './week';
 
 /**
  * The first day, from today to `lastDay`, that would end a live streak because it has no morning, no alarm and
- * no rest. Alarms asks about tomorrow; Skip next asks about the date that it leaves out.
+ * no rest.
  */
 export function lapseDate(situation: Situation, lastDay: LocalDate): LocalDate | null {
   const { now, offsetAt, mornings, restDays } = situation;
@@ -18,6 +20,19 @@ export function lapseDate(situation: Situation, lastDay: LocalDate): LocalDate |
       return day;
   }
   return null;
+}
+
+/** Looks as far as tomorrow, and on past rest days, since nothing brings anyone to the app on those. */
+export function comingLapse(situation: Situation): LocalDate | null {
+  let lastDay = shiftDate(dateAt(situation.now, situation.offsetAt), 1);
+  while (isRestDay(situation.restDays, lastDay)) lastDay = shiftDate(lastDay, 1);
+  return lapseDate(situation, lastDay);
+}
+
+/** "No alarm tomorrow", or "No alarm on Sunday". */
+export function describeLapse(date: LocalDate, today: LocalDate, locale: Locale): string {
+  const day = ['today', 'tomorrow'][daysBetween(today, date)] ?? `on ${formatDate(date, 'weekday', locale)}`;
+  return `No alarm ${day}`;
 }
 
 /** Whether leaving one date out of an alarm is what would end a live streak. */
