@@ -46,6 +46,11 @@ export class FakePoseDetector implements PoseDetector {
     if (isFootage(this.surroundings.camera.source)) loadModels().catch(() => {});
   }
 
+  /** Whether a mission has the acted camera open. Reps done otherwise take their time and count for nothing. */
+  get filming(): boolean {
+    return this.actor.filmed;
+  }
+
   /** `advance` moves the phone's clock on, by two seconds for each rep. */
   doReps(count: number, advance: (ms: number) => Promise<void> | void): Promise<void> {
     return this.actor.doReps(count, advance);

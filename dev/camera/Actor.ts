@@ -27,6 +27,10 @@ export class Actor {
     };
   }
 
+  get filmed(): boolean {
+    return this.show !== null;
+  }
+
   setAutoplay(on: boolean): void {
     this.autoplay = on;
     clearInterval(this.ticker);
@@ -44,7 +48,6 @@ export class Actor {
   }
 
   async doReps(count: number, advance: (ms: number) => Promise<void> | void): Promise<void> {
-    if (!this.show) throw new Error('Open a push-up or squat mission with the acted camera first.');
     for (let rep = 0; rep < count; rep++) {
       await advance(REP_MS);
       do this.move();

@@ -23,6 +23,10 @@ export function CameraDrawer({ browser }: BrowserProps) {
     }
   }
 
+  const doReps = (count: number) =>
+    browser.poseDetector.filming
+      ? attempt(() => window.phone.doReps(count))
+      : setProblem('Open a push-up or squat mission with the acted camera first.');
   const film = (file?: File) => file && attempt(() => camera.drop(file));
   const onDrag = useEffectEvent((event: DragEvent) => {
     event.preventDefault();
@@ -64,8 +68,8 @@ export function CameraDrawer({ browser }: BrowserProps) {
         onChange={(on) => browser.run(() => browser.setAutoplay(on))}
       />
       <div className="keys">
-        <Key label="Do one rep" onPress={() => attempt(() => window.phone.doReps(1))} />
-        <Key label="Do five" onPress={() => attempt(() => window.phone.doReps(5))} />
+        <Key label="Do one rep" onPress={() => doReps(1)} />
+        <Key label="Do five" onPress={() => doReps(5)} />
       </div>
       {problem && <p role="alert">{problem}</p>}
     </Drawer>
