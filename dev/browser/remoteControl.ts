@@ -112,6 +112,8 @@ export function remoteControl(browser: BrowserPhone) {
     setPermission: (name: PermissionName, granted: boolean) =>
       run((phone) => phone.setPermission(oneOf(PERMISSION_NAMES, name), granted)),
     setRingSettings: (settings: Partial<RingSettings>) => run(({ scheduler }) => scheduler.change(settings)),
+    /** From now on the system refuses to set any alarm. */
+    refuseArming: () => run(({ scheduler }) => scheduler.failNext('schedule', { times: Infinity })),
     setDevice: (settings: Partial<DeviceSettings>) => run(({ device }) => device.change(settings)),
     setStorage: (faults: Partial<Pick<FakeStorage, 'delayMs' | 'failReads' | 'full'>>) =>
       run(({ storage }) => Object.assign(storage, faults)),

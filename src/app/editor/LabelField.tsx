@@ -31,13 +31,23 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
   return (
     <>
       <View ref={row} collapsable={false} style={styles.row}>
-        <Text aria-hidden style={stacked && styles.ownLine}>
-          Label
-        </Text>
+        <View style={stacked && styles.ownLine}>
+          <Text aria-hidden>Label</Text>
+          {length >= COUNT_FROM && (
+            <Text preset="caption" color={length > LABEL_LIMIT ? colors.destructiveText : undefined} tabular>
+              {length}/{LABEL_LIMIT}
+            </Text>
+          )}
+        </View>
         <TextInput
           aria-label="Label"
           value={draft.label}
-          onChangeText={(label) => onChange({ label })}
+          onChangeText={(label) => onChange({ label: label.replaceAll('\n', ' ') })}
+          // It wraps so that a long label shows whole. Return still ends the typing.
+          multiline
+          blurOnSubmit
+          onSubmitEditing={Keyboard.dismiss}
+          scrollEnabled={false}
           placeholder="Optional"
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
@@ -47,11 +57,6 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
           allowFontScaling={false}
           style={[styles.input, { fontSize, textAlign: stacked ? 'left' : 'right' }]}
         />
-        {length >= COUNT_FROM && (
-          <Text preset="caption" color={length > LABEL_LIMIT ? colors.destructiveText : undefined} tabular>
-            {length}/{LABEL_LIMIT}
-          </Text>
-        )}
       </View>
       <RowNotes>{children}</RowNotes>
     </>
@@ -60,11 +65,22 @@ export function LabelField({ draft, onChange, reveal, children }: LabelFieldProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
-  ownLine: { width: '100%', marginTop: space.tight },
+  ownLine: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    width: '100%',
+    marginTop: space.tight,
+  },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 48,
+    paddingTop: 14,
+    paddingBottom: 14,
+    paddingHorizontal: 0,
+    // A phone grows the field with its text by itself. A browser has to be told to.
+    ...{ fieldSizing: 'content' },
     color: colors.text,
     fontFamily: fonts.regular,
     outlineWidth: 0,
