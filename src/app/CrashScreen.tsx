@@ -2,6 +2,8 @@ import type { FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Heading } from '@/components/Heading';
+import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useBackButton } from '@/components/useBackButton';
@@ -24,9 +26,12 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
       contentStyle={styles.middle}
       footer={<Button title="Back to Alarms" onPress={() => leaveRehearsal().finally(resetErrorBoundary)} />}
     >
-      <Text role="heading" preset="title" centered>
-        Something went wrong
-      </Text>
+      <Icon name="cloudy-night" size={80} color={colors.softText} />
+      <Heading>
+        <Text preset="title" centered>
+          Something went wrong
+        </Text>
+      </Heading>
       <Text color={colors.secondaryText} centered>
         This screen couldn’t be shown. The alarms that you saved are still set.
       </Text>
@@ -47,5 +52,5 @@ function Rescue({ run }: RescueProps) {
 }
 
 const styles = StyleSheet.create({
-  middle: { justifyContent: 'center' },
+  middle: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 
 import { useLargeText } from './display';
-import { useFirstFocus } from './focus';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -16,7 +16,6 @@ interface HeaderProps {
 }
 
 export function Header({ title, onBack, onClose, right }: HeaderProps) {
-  const heading = useFirstFocus<View>();
   const side = [styles.side, useLargeText() && styles.narrow];
   return (
     <View style={styles.header}>
@@ -25,11 +24,11 @@ export function Header({ title, onBack, onClose, right }: HeaderProps) {
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       {title ? (
-        <View ref={heading} accessible role="heading" style={styles.title}>
+        <Heading style={styles.title}>
           <Text preset="strong" maxScale={1.3} centered>
             {title}
           </Text>
-        </View>
+        </Heading>
       ) : null}
       <View style={[side, styles.right]}>{right}</View>
     </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/constants/theme';
 
-import { useFirstFocus } from './focus';
+import { Heading } from './Heading';
 import { onKeys } from './keys';
 import { across, useGlide } from './motion';
 import { Pinned } from './Pinned';
@@ -23,7 +23,6 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const shown = useGlide(1, { from: 0, duration: 220 });
-  const heading = useFirstFocus<View>();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -55,11 +54,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           indicatorStyle="white"
           contentContainerStyle={styles.content}
         >
-          <View ref={heading} accessible role="heading" tabIndex={-1} style={styles.heading}>
+          <Heading>
             <Text preset="heading" centered>
               {title}
             </Text>
-          </View>
+          </Heading>
           {children}
         </ScrollView>
         <View style={styles.footer}>
@@ -72,7 +71,6 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   dialog: { justifyContent: 'flex-end' },
-  heading: { outlineWidth: 0, outlineStyle: 'solid' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,

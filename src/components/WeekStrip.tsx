@@ -12,7 +12,7 @@ import { weekRow } from './week';
 
 export const DAY_MARKS: Record<DayMark, { words: string; icon: IconName | null; ink: string; fill: string }> =
   {
-    won: { words: 'won', icon: 'mdi:check-bold', ink: colors.onMorning, fill: colors.morning },
+    won: { words: 'won', icon: 'checkmark-sharp', ink: colors.onMorning, fill: colors.morning },
     lost: { words: 'lost', icon: 'close', ink: colors.destructiveText, fill: colors.selected },
     skipped: { words: 'skipped', icon: 'mdi:skip-next', ink: colors.text, fill: colors.selected },
     pending: { words: 'ringing', icon: 'alarm', ink: colors.morning, fill: colors.selected },

@@ -17,8 +17,8 @@ export function notePress(control: ControlRef): void {
 }
 
 /** Gives a view the focus as it appears. The system does that only for the navigator's screens. */
-export function useFirstFocus<Host extends HostInstance>() {
-  const view = useRef<Host>(null);
+export function useFirstFocus() {
+  const view = useRef<HostInstance>(null);
   useEffect(() => {
     if (view.current) moveFocus(view.current);
   }, []);

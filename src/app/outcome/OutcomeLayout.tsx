@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useFirstFocus } from '@/components/focus';
 import { Glow } from '@/components/Glow';
+import { Heading } from '@/components/Heading';
 import { Icon, type IconName } from '@/components/Icon';
 import { across, useGlide } from '@/components/motion';
 import { Screen } from '@/components/Screen';
@@ -33,7 +33,6 @@ export function OutcomeLayout({
   children,
 }: OutcomeLayoutProps) {
   const { height } = useSafeAreaFrame();
-  const heading = useFirstFocus<View>();
   const risen = useGlide(1, { from: 0, duration: 700 });
   return (
     <Screen
@@ -60,11 +59,11 @@ export function OutcomeLayout({
         >
           <Icon name={icon} size={Math.round(height * 0.115)} color={iconColor} />
         </Animated.View>
-        <View ref={heading} accessible role="heading">
+        <Heading>
           <Text preset="hero" size={36} centered>
             {title}
           </Text>
-        </View>
+        </Heading>
         <Text color={colors.softText} centered style={styles.summary}>
           {summary}
         </Text>

@@ -10,9 +10,7 @@ import { colors, radius } from '@/constants/theme';
 import type { Morning } from '@/domain/mornings/morning';
 import type { MarkedDay } from '@/domain/streaks/week';
 import type { LocalDate } from '@/domain/time/calendar';
-import { clockFace, type Locale } from '@/domain/time/words';
-
-import { describeDay } from './statWords';
+import { clockFace, formatDate, formatTime, type Locale } from '@/domain/time/words';
 
 interface CalendarDayProps {
   day: MarkedDay;
@@ -27,10 +25,12 @@ export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDa
   // A time can't grow in a seventh of the screen. It is a tap away, in the day's sheet.
   const largeText = useLargeText();
   const { date, mark } = day;
-  const { icon, ink } = DAY_MARKS[mark];
+  const { icon, ink, words } = DAY_MARKS[mark];
+  const number = Number(date.slice(-2));
+  const upAt = morning?.upAt ? `${formatTime(morning.upAt, locale)}, ` : '';
   return (
     <Touchable
-      aria-label={describeDay(day, morning, locale)}
+      aria-label={`${formatDate(date, 'weekday', locale)} ${number}, ${upAt}${words}`}
       disabled={date > today && !morning}
       onPress={onPress}
       style={styles.target}
@@ -44,7 +44,7 @@ export function CalendarDay({ day, morning, today, locale, onPress }: CalendarDa
         ]}
       >
         <Text size={13} maxScale={1.7} color={morning ? colors.text : colors.secondaryText}>
-          {Number(date.slice(-2))}
+          {number}
         </Text>
         <View style={styles.mark}>
           {morning?.upAt && !largeText ? (

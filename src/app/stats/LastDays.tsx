@@ -14,7 +14,7 @@ import { useAppState, useLocale } from '@/hooks/useAppState';
 
 import type { HistoryProps } from './HistoryProps';
 import { MarkDot } from './MarkDot';
-import { describeDay, nameMark } from './statWords';
+import { nameMark } from './statWords';
 
 export function LastDays({ today, onOpenDay }: HistoryProps) {
   const locale = useLocale();
@@ -31,30 +31,34 @@ export function LastDays({ today, onOpenDay }: HistoryProps) {
       <RowGroup>
         {days.map((day) => {
           const morning = mornings.find(({ date }) => date === day.date);
+          const name = formatDay(day.date, today, locale);
+          const mission = morning && describeMission(morning);
+          const upAt = morning?.upAt && formatTime(morning.upAt, locale);
+          const result = day.date === today && day.mark === 'none' ? 'Not yet' : nameMark(day.mark);
           return (
             <Touchable
               key={day.date}
-              aria-label={describeDay(day, morning, locale)}
+              aria-label={[name, mission, upAt, result].filter(Boolean).join(', ')}
               onPress={() => onOpenDay(day.date, mornings)}
               style={styles.day}
             >
               <MarkDot mark={day.mark} size={28} />
               <View style={[styles.words, !stacked && styles.inLine]}>
                 <View>
-                  <Text size={16}>{formatDay(day.date, today, locale)}</Text>
-                  {morning && (
+                  <Text size={16}>{name}</Text>
+                  {mission && (
                     <Text preset="caption" size={13}>
-                      {describeMission(morning)}
+                      {mission}
                     </Text>
                   )}
                 </View>
-                {morning?.upAt ? (
+                {upAt ? (
                   <Text preset="strong" size={16} color={colors.morning} tabular>
-                    {formatTime(morning.upAt, locale)}
+                    {upAt}
                   </Text>
                 ) : (
                   <Text preset="secondary" size={15}>
-                    {day.date === today && day.mark === 'none' ? 'Not yet' : nameMark(day.mark)}
+                    {result}
                   </Text>
                 )}
               </View>

@@ -1,8 +1,7 @@
 import { DAY_MARKS } from '@/components/WeekStrip';
-import type { Morning } from '@/domain/mornings/morning';
 import type { MarkedDay } from '@/domain/streaks/week';
 import type { MonthKey } from '@/domain/time/calendar';
-import { formatDate, formatTime, type Locale } from '@/domain/time/words';
+import { type Locale } from '@/domain/time/words';
 
 /** "4 min 12 s". */
 export function formatSeconds(seconds: number): string {
@@ -25,12 +24,3 @@ export const nameMonth = (month: MonthKey, { tag }: Locale): string =>
 /** "Won", "Rest day". */
 export const nameMark = (mark: MarkedDay['mark']): string =>
   DAY_MARKS[mark].words.replace(/^./, (first) => first.toUpperCase());
-
-/** "Friday, January 8, won, up at 6:32 AM". */
-export const describeDay = (
-  { date, mark }: MarkedDay,
-  morning: Morning | undefined,
-  locale: Locale,
-): string =>
-  `${formatDate(date, 'long', locale)}, ${DAY_MARKS[mark].words}` +
-  (morning?.upAt ? `, up at ${formatTime(morning.upAt, locale)}` : '');

@@ -1,0 +1,15 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useFirstFocus } from './focus';
+
+/** Holds the title of a screen or sheet, where a screen reader starts. */
+export function Heading({ style, ...rest }: ViewProps) {
+  const view = useFirstFocus();
+  return (
+    <View ref={view} accessible role="heading" tabIndex={-1} {...rest} style={[styles.heading, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { maxWidth: '100%', outlineWidth: 0, outlineStyle: 'solid' },
+});
