@@ -45,7 +45,7 @@ interface CoachProps {
 }
 
 export function Coach({ exercise, session }: CoachProps) {
-  const { clock, feedback } = useServices();
+  const { feedback } = useServices();
   const coaching = useStore(session, ({ counter }) => counter.coaching);
   const { title, advice } = HINTS[exercise][useNobodyForLong(session) ? 'stillNobody' : coaching];
 
