@@ -141,10 +141,33 @@ test.each(['ios', 'android'])(
     await phone.lock();
     await phone.advanceTo('2027-01-15T12:00:00-05:00');
     await phone.openApp();
-    expect(screen.getByText(/^All 3 .* lost/)).toBeOnTheScreen();
+    expect(screen.getByText('All 3 mornings were lost.')).toBeOnTheScreen();
     expect(screen.getByLabelText('0 day streak, was 1')).toBeOnTheScreen();
   },
 );
+
+test.each(['Stats', 'Settings', 'Add alarm'])(
+  'a morning leads to Alarms, though %s was left open',
+  async (name) => {
+    const { phone, press, ring } = await renderDaywon();
+    await press(name);
+    await ring();
+    await phone.act((actions) => actions.finishMission());
+    expect(screen.getByText('No alarm tomorrow. That would end your streak.')).toBeOnTheScreen();
+    await press('Start the day');
+    expect(heading('Alarms')).toBeOnTheScreen();
+  },
+);
+
+test('Smart Wake shows on its alarm, and Ringing says why it is early', async () => {
+  const { phone, buyPro } = await renderDaywon();
+  await buyPro();
+  await phone.addAlarm({ smartWakeMinutes: 30, bedtimeLockAt: '22:30' });
+  expect(screen.getByText(/Smart Wake · Lock from 10:30 PM$/)).toBeOnTheScreen();
+  phone.sleepReader.samples = [{ start: '2027-01-11T11:35Z', end: '2027-01-11T11:40Z', stage: 'awake' }];
+  await phone.advanceTo('2027-01-11T11:40Z', 0);
+  expect(screen.getByText('Smart Wake · set for 7:00 AM')).toBeOnTheScreen();
+});
 
 test('an emergency skip asks first, and is disabled at "0 left"', async () => {
   const { phone, buyPro, press, ring } = await renderDaywon();

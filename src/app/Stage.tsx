@@ -14,6 +14,7 @@ import type { AppState } from '@/store/state';
 
 import { CrashScreen } from './CrashScreen';
 import { useWayOut } from './missions/useWayOut';
+import { holdsDraft } from './navigation/routes';
 import { useLinks } from './navigation/useLinks';
 import { RingingScreen } from './ringing/RingingScreen';
 
@@ -32,7 +33,7 @@ function sceneOf({ ready, run, rehearsalFinished, verdict }: AppState): string {
 
 /**
  * State decides what exists. While a morning is pending the navigator isn't even mounted, so no gesture, link or
- * back button has anywhere to go. Its routes are put back afterwards.
+ * back button has anywhere to go. A morning leads to Alarms, unless it interrupted an unsaved alarm.
  */
 export function Stage() {
   const { device, skyClassifier } = useServices();
@@ -43,7 +44,9 @@ export function Stage() {
   const [routes, setRoutes] = useState<NavigationState>();
   const [link, setLink] = useState<LinkTarget | null>(null);
   const [started, setStarted] = useState<string | null>(null);
+  const isMorning = useAppState(({ run, verdict }) => run?.purpose === 'morning' || verdict !== null);
   if (started !== null && started !== scene) setStarted(null);
+  if (isMorning && routes && !holdsDraft(routes)) setRoutes(undefined);
 
   useLinks((target, state) => {
     if (state.verdict && !isNews(state.verdict)) dismissVerdict();

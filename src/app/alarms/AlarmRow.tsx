@@ -45,7 +45,13 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
   const { digits, period } = clockFace(alarm.time, locale);
   const days = describeDays(alarm, locale);
   const name = `${nameAlarm(alarm, locale)}, ${days}`;
-  const details = [describeMission(mission), days, alarm.label].filter(Boolean);
+  const details = [
+    describeMission(mission),
+    days,
+    alarm.label,
+    mission.smartWakeMinutes && 'Smart Wake',
+    mission.bedtimeLockAt && `Lock from ${formatTime(mission.bedtimeLockAt, locale)}`,
+  ].filter(Boolean);
   const ink = alarm.enabled ? colors.text : colors.secondaryText;
 
   const actions: SwipeAction[] = [

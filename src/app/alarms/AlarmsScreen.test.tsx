@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { renderDaywon } from '../../../dev/renderDaywon';
 
@@ -31,6 +32,14 @@ test('the countdown ticks once a minute, follows the clock and the zone, and res
   expect(phone.app.timers.waiting).toBeLessThan(whileShown);
   await phone.leaveApp();
   expect(phone.app.timers.waiting).toBe(0);
+});
+
+test('an evening alarm switched on at bedtime shows its PM at body size, and 20 h to go', async () => {
+  const { phone, press } = await renderDaywon({ now: '2027-01-11T23:00:00-05:00' });
+  await phone.addAlarm({ ...WEEKDAYS, time: '19:00', enabled: false });
+  await press(/^7:00 PM/, 'switch');
+  expect(screen.getByText('in 20 h')).toBeOnTheScreen();
+  expect(StyleSheet.flatten(screen.getByText('PM').props.style).fontSize).toBeGreaterThanOrEqual(17);
 });
 
 test('says what stands in the way of a ring, and links to its fix', async () => {

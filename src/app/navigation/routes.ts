@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AlarmDraft } from '@/domain/alarms/alarm';
@@ -24,3 +25,8 @@ export type Routes = {
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function holdsDraft({ routes }: NavigationState): boolean {
+  const editor = routes.find(({ name }) => name === 'Editor')?.params as Routes['Editor'] | undefined;
+  return editor?.draft !== undefined && editor.draft !== editor.alarm;
+}

@@ -10,10 +10,16 @@ import { colors } from '@/constants/theme';
 import type { Outcome } from '@/domain/mornings/morning';
 import type { Verdict } from '@/domain/mornings/verdict';
 import { shownStreak } from '@/domain/Situation';
+import { comingLapse, describeLapse } from '@/domain/streaks/lapse';
 import { weekOf } from '@/domain/streaks/week';
+import { dateAt } from '@/domain/time/wallClock';
 import { useSituation } from '@/hooks/useSituation';
 
-const TOGETHER: Partial<Record<Outcome, string>> = { won: ' with one mission', skipped: ' with one skip' };
+const TOGETHER: Partial<Record<Outcome, string>> = {
+  won: 'alarms were won with one mission',
+  skipped: 'alarms were skipped with one skip',
+  lost: 'mornings were lost',
+};
 
 interface StreakCardProps {
   verdict: Verdict;
@@ -23,6 +29,9 @@ interface StreakCardProps {
 export function StreakCard({ verdict: { morning, mornings, counted, streakBefore } }: StreakCardProps) {
   const situation = useSituation();
   const { current } = shownStreak(situation);
+  // Many will lock the phone here, and not see Alarms again before the streak has gone.
+  const lapse = comingLapse(situation);
+  const today = dateAt(situation.now, situation.offsetAt);
   const changed = counted && current !== streakBefore;
   const ticked = useGlide(1, { from: changed && current > 0 ? 0 : 1, duration: 700, delay: 450 });
   return (
@@ -55,9 +64,12 @@ export function StreakCard({ verdict: { morning, mornings, counted, streakBefore
         today={morning.date}
       />
       {mornings > 1 && (
-        <Note>{`${mornings === 2 ? 'Both' : `All ${mornings}`} alarms were ${morning.outcome}${TOGETHER[morning.outcome] ?? ''}.`}</Note>
+        <Note>{`${mornings === 2 ? 'Both' : `All ${mornings}`} ${TOGETHER[morning.outcome]}.`}</Note>
       )}
       {!counted && <Note>This day was already counted by its first alarm.</Note>}
+      {lapse !== null && (
+        <Note tone="warning">{`${describeLapse(lapse, today, situation.locale)}. That would end your streak.`}</Note>
+      )}
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { space } from '@/constants/theme';
-import { firstMornings, isPending } from '@/domain/mornings/morning';
-import { formatStopwatch } from '@/domain/time/words';
+import { firstMornings, isPending, rangEarly } from '@/domain/mornings/morning';
+import { formatStopwatch, formatTime } from '@/domain/time/words';
 import { useAppState } from '@/hooks/useAppState';
 import { useTimeLeft } from '@/hooks/useNow';
 import { tallyOf } from '@/store/selectors';
@@ -15,10 +15,16 @@ function stakeOf(state: AppState): string {
   return current > 0 ? `keep your ${current}-day streak` : 'win this morning';
 }
 
+function earlyFor({ device, mornings }: AppState): string | null {
+  const first = mornings.find(isPending);
+  return first && rangEarly(first) ? formatTime(first.setTime, device.locale) : null;
+}
+
 /** The time left, and what hangs on it. */
 export function Stakes() {
   const left = useTimeLeft();
   const stake = useAppState(stakeOf);
+  const setTime = useAppState(earlyFor);
   const ringing = useAppState(({ mornings }) => mornings.filter(isPending).length);
   return (
     <View style={styles.stakes}>
@@ -27,6 +33,7 @@ export function Stakes() {
       ) : (
         <Chip role="timer" icon="flame" text={`${formatStopwatch(left)} left to ${stake}`} />
       )}
+      {setTime !== null && <Chip text={`Smart Wake · set for ${setTime}`} />}
       {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} />}
     </View>
   );

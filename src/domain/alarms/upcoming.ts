@@ -1,4 +1,4 @@
-import type { Morning } from '../mornings/morning';
+import { type Morning, rangEarly } from '../mornings/morning';
 import { morningId, secondMorningId } from '../mornings/morningId';
 import { MINUTE } from '../time/units';
 import type { Instant, OffsetAt } from '../time/wallClock';
@@ -23,8 +23,7 @@ export interface Outlook {
 function isSpent(id: string, mornings: readonly Morning[]): boolean {
   const first = mornings.find((morning) => morning.id === id);
   if (!first) return false;
-  const rangEarly = Date.parse(first.rangAt) < Date.parse(first.scheduledAt);
-  if (!rangEarly || first.outcome === 'won' || first.outcome === 'skipped') return true;
+  if (!rangEarly(first) || first.outcome === 'won' || first.outcome === 'skipped') return true;
   return mornings.some((morning) => morning.id === secondMorningId(id));
 }
 

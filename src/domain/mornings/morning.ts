@@ -33,6 +33,10 @@ export type Result = Exclude<Outcome, 'pending'>;
 
 export const isPending = ({ outcome }: Morning): boolean => outcome === 'pending';
 
+/** Only Smart Wake rings before the set time. */
+export const rangEarly = ({ rangAt, scheduledAt }: Morning): boolean =>
+  Date.parse(rangAt) < Date.parse(scheduledAt);
+
 export interface Settlement {
   result: Result;
   at: Instant;
