@@ -44,6 +44,23 @@ test('turns that land before one render all count', async () => {
   expect(shownTime()).toBe('9 03 PM');
 });
 
+test('a refused camera is named the night before', async () => {
+  const { phone } = await newAlarm({ permissions: { camera: 'denied' } });
+  expect(screen.getByText(/you’ll get math instead/)).toBeOnTheScreen();
+  await phone.setPermission('camera', true);
+  expect(screen.queryByText(/math instead/)).toBeNull();
+});
+
+test('it warns where Silent can’t be passed, and where nothing can ring', async () => {
+  const { phone } = await newAlarm();
+  expect(screen.queryByText(/can’t ring/)).toBeNull();
+  phone.scheduler.change({ olderIos: true });
+  await phone.settle();
+  expect(screen.getByText(/can’t ring through Silent/)).toBeOnTheScreen();
+  await phone.setPermission('alarms', false);
+  expect(screen.getByText(/so this one can’t ring/)).toBeOnTheScreen();
+});
+
 test('minutes wrap without moving the hour, and AM or PM stops at its ends', async () => {
   await newAlarm();
   turn('Minute', -1);

@@ -17,6 +17,7 @@ import {
   missionTarget,
   type MissionType,
 } from '@/domain/missions/missions';
+import { asEntitled } from '@/domain/pro/entitlement';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
 
@@ -35,6 +36,7 @@ interface MissionFieldProps extends FieldProps {
 export function MissionField({ draft, kept, onChange, onChoosePro }: MissionFieldProps) {
   const { tryMission } = useActions();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
+  const cameraDenied = useAppState(({ permissions }) => permissions.camera === 'denied');
   const { width } = useSafeAreaFrame();
   const largeText = useLargeText();
   const wrapped = width < ONE_ROW_WIDTH * useDisplay().fontScale;
@@ -91,6 +93,11 @@ export function MissionField({ draft, kept, onChange, onChoosePro }: MissionFiel
           value={draft.difficulty}
           onChange={(difficulty) => onChange({ difficulty })}
         />
+      )}
+      {cameraDenied && MISSIONS[asEntitled(draft, isPro).missionType].usesCamera && (
+        <Note tone="warning">
+          The camera isn’t allowed, so you’ll get math instead. Allow it in Settings.
+        </Note>
       )}
       {draft.missionType === 'sky' && (
         <Note>This mission needs daylight. If you get up before dawn, choose another.</Note>

@@ -36,6 +36,8 @@ describe.each(['pushups', 'squats', 'sky'])('%s', (missionType) => {
     expect(screen.getByText('Problem 1 of 3')).toBeOnTheScreen();
     await press(/^The camera is off/);
     expect(phone.permissions.onOpenSettings).toHaveBeenCalledWith('camera');
+    await phone.setPermission('camera', true);
+    expect(screen.getByText('The camera is on for next time')).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,18 @@ import { useServices } from '@/hooks/useServices';
 export function FallbackBanner() {
   const { permissions } = useServices();
   const run = useAppState((state) => state.run);
+  const allowed = useAppState(({ permissions }) => permissions.camera === 'granted');
   if (!run?.fallback || run.fallback === 'wayOut') return null;
+  if (run.fallback === 'cameraDenied' && allowed) {
+    return (
+      <Banner
+        tone="info"
+        icon="videocam"
+        title="The camera is on for next time"
+        message="Today it’s still math."
+      />
+    );
+  }
 
   const { name, unit } = MISSIONS[run.planned.missionType];
   const banners: Record<Exclude<Fallback, 'wayOut'>, BannerProps> = {
