@@ -97,6 +97,14 @@ onBothPlatforms((platform) => {
     expect(await isShielded('Scrollo')).toBe(false);
   });
 
+  test('a jump stops at an early ring, and reps count only in front of the mission', async () => {
+    await phone.buy('lifetime');
+    await phone.setSleep([{ start: at('06:35'), end: at('06:40'), stage: 'awake' }]);
+    await ring({ smartWakeMinutes: 30 });
+    await phone.doReps(10);
+    expect(await phone.inspect()).toMatchObject({ now: at('06:40:20'), mornings: [{ outcome: 'pending' }] });
+  });
+
   test('alarms move to the other platform and ring there', async () => {
     await addDaily();
     await tap(platform === 'ios' ? 'Android' : 'iOS');

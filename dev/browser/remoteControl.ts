@@ -1,6 +1,7 @@
-import type { Alarm } from '@/domain/alarms/alarm';
+import { type Alarm, SMART_WAKE_MINUTES } from '@/domain/alarms/alarm';
 import { type Plan, PLANS } from '@/domain/pro/entitlement';
 import type { SleepSample } from '@/domain/pro/sleep';
+import { MINUTE } from '@/domain/time/units';
 import type { Device, DeviceSettings } from '@/services/device/Device';
 import { PRODUCT_IDS } from '@/services/billing/productIds';
 import { PERMISSION_NAMES, type PermissionName } from '@/services/permissions/Permissions';
@@ -89,9 +90,15 @@ export function remoteControl(browser: BrowserPhone) {
     advanceTo: (instant: string) => run(({ clock }) => browser.pass(instantOf(instant) - clock.now())),
     advanceBy: (ms: number) => run(() => browser.pass(ms)),
     advanceToNextRing: () =>
-      run(({ clock, scheduler: { nextRingAt } }) => {
+      run(async ({ clock, scheduler, sleepReader }) => {
+        const { nextRingAt } = scheduler;
         if (nextRingAt === null) throw new Error('No alarm is armed.');
-        return browser.pass(nextRingAt - clock.now());
+        // With sleep data, Smart Wake may ring at any minute of its window.
+        for (let early = sleepReader.samples.length > 0 ? SMART_WAKE_MINUTES.max : 0; early >= 0; early--) {
+          const wasQuiet = !scheduler.sounding;
+          await browser.pass(Math.max(0, nextRingAt - early * MINUTE - clock.now()));
+          if (wasQuiet && scheduler.sounding) return;
+        }
       }),
     setClock: (instant: string) => run((phone) => phone.setClock(instant)),
     setZone: (zone: string) => run((phone) => phone.setZone(zone)),
