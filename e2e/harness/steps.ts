@@ -3,6 +3,7 @@ import type { Locator, Page } from 'playwright-core';
 import type { Alarm } from '@/domain/alarms/alarm';
 import { WEEKDAYS } from '@/domain/time/calendar';
 
+import { answerOn } from './answerOn';
 import { page, phone } from './underTest';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -34,18 +35,7 @@ export async function ring(fields?: Partial<Alarm>): Promise<string> {
 
 export const startMission = () => tap(/^Start mission/);
 
-/** Works out the problem from the text on screen. */
-export async function rightAnswer(): Promise<number> {
-  const text = await page
-    .getByRole('heading')
-    .filter({ hasText: /^\d+ [+−×] \d+/ })
-    .innerText();
-  const products = text.replace('− ', '+ -').split(' + ');
-  return products.reduce(
-    (sum, term) => sum + term.split(' × ').reduce((product, n) => product * Number(n), 1),
-    0,
-  );
-}
+export const rightAnswer = () => answerOn(page);
 
 export async function answer(number: number): Promise<void> {
   // The keys never move, so there is no need to wait for each to come to rest.

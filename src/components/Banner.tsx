@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 
-import { Button } from './Button';
 import { useLargeText } from './display';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,7 +40,11 @@ export function Banner({ title, message, tone = 'warning', icon, onPress, action
         {actions && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.title} variant="link" style={styles.action} {...action} />
+              <Touchable key={action.title} onPress={action.onPress} style={styles.action}>
+                <Text preset="label" size={15} color={colors.link}>
+                  {action.title}
+                </Text>
+              </Touchable>
             ))}
           </View>
         )}
@@ -51,7 +54,7 @@ export function Banner({ title, message, tone = 'warning', icon, onPress, action
   return onPress ? (
     <Touchable aria-label={message ? `${title}. ${message}` : title} onPress={onPress} style={styles.banner}>
       {content}
-      <Icon name="chevron-forward" size={16} color={colors.secondaryText} />
+      <Icon inline name="chevron-forward" size={16} color={colors.secondaryText} />
     </Touchable>
   ) : (
     <View role={tone === 'error' ? 'alert' : 'status'} style={styles.banner}>
@@ -82,5 +85,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.tight,
     marginBottom: -10,
   },
-  action: { maxWidth: '100%' },
+  action: { maxWidth: '100%', minHeight: space.target, justifyContent: 'center', padding: space.tight },
 });

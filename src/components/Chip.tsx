@@ -16,7 +16,7 @@ export function Chip({ text, icon, color, style, ...rest }: ChipProps) {
   return (
     <View accessible {...rest} style={[styles.chip, style]}>
       {icon && <Icon inline name={icon} size={16} color={colors.gold} />}
-      <Text preset="label" color={color} tabular centered style={styles.text}>
+      <Text preset="label" color={color} tabular centered={!icon} style={styles.text}>
         {text}
       </Text>
     </View>

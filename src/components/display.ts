@@ -14,7 +14,10 @@ export const useDisplay = (): Display => use(DisplayContext);
 export const useTextScale = (): number => Math.min(useDisplay().fontScale, 2);
 
 /** The screen is so short for its text that only what matters most can stay in view. */
-export const useCramped = (): boolean => useSafeAreaFrame().height / useTextScale() < 420;
+export const useCramped = (): boolean => useSafeAreaFrame().height / useTextScale() < 400;
 
 /** From this size on, things that sit side by side are stacked instead. */
 export const useLargeText = (): boolean => useDisplay().fontScale > 1.3;
+
+/** What goes between short facts. With large text each gets a line, or it would break in the middle. */
+export const useSeparator = (): string => (useLargeText() ? '\n' : ' · ');

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useSeparator } from '@/components/display';
 import { Note } from '@/components/Note';
 import { Sheet } from '@/components/Sheet';
 import type { Alarm } from '@/domain/alarms/alarm';
@@ -26,6 +27,7 @@ interface AlarmSheetProps {
 export function AlarmSheet({ alarm, question, onAsk }: AlarmSheetProps) {
   const { skipNext } = useActions();
   const locale = useLocale();
+  const separator = useSeparator();
   const streak = useFact((situation) => shownStreak(situation).current);
   const { attempt, busy, refusal } = useAttempt();
   const skip = useSkipNext(alarm, attempt, onAsk);
@@ -54,7 +56,7 @@ export function AlarmSheet({ alarm, question, onAsk }: AlarmSheetProps) {
           {skip && (
             <Button
               variant="secondary"
-              title={`${skip.title} · ${formatDate(skip.date, 'short', locale)}`}
+              title={`${skip.title}${separator}${formatDate(skip.date, 'short', locale)}`}
               busy={busy}
               onPress={skip.onPress}
             />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useSeparator } from '@/components/display';
 import { Sunrise } from '@/components/Sunrise';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -38,16 +39,17 @@ export function Hero({ attempt }: HeroProps) {
 function Countdown() {
   const situation = useSituation();
   const { width } = useSafeAreaFrame();
+  const separator = useSeparator();
   const next = nextRing(situation);
   const wait = next ? describeWait(next.at, situation.now) : 'None set';
   return (
     <View accessible role="timer" style={styles.countdown}>
-      <Text preset="hero" size={Math.min(35, width / 10.8)} maxScale={1}>
+      <Text preset="hero" size={Math.min(35, width / 10.8)}>
         {wait}
       </Text>
       <Text size={15}>
         {next
-          ? `${describeRing(next, situation)} · ${describeMission(next.alarm)}`
+          ? `${describeRing(next, situation)}${separator}${describeMission(next.alarm)}`
           : 'All your alarms are off'}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSeparator } from '@/components/display';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { WeekdayPicker } from '@/components/WeekdayPicker';
@@ -18,6 +19,7 @@ interface DaysFieldProps extends FieldProps {
 
 export function DaysField({ draft, onChange, onPickDate }: DaysFieldProps) {
   const locale = useLocale();
+  const separator = useSeparator();
   const day = useFact((situation) => {
     const today = dateAt(situation.now, situation.offsetAt);
     return formatDay(draft.date ?? draftRing(draft, situation)?.date ?? today, today, locale);
@@ -32,7 +34,7 @@ export function DaysField({ draft, onChange, onPickDate }: DaysFieldProps) {
       />
       {draft.repeatDays.length === 0 && (
         <RowGroup>
-          <Row title="Date" value={`Once · ${day}`} onPress={onPickDate} />
+          <Row title="Date" value={`Once${separator}${day}`} onPress={onPickDate} />
         </RowGroup>
       )}
     </View>

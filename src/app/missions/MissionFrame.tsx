@@ -15,7 +15,7 @@ import { useTimeLeft } from '@/hooks/useNow';
 
 const SOUND_LINES = {
   full: { icon: 'volume-high', text: 'Progress turns the sound down' },
-  quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND} s. Keep going` },
+  quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND}\u00A0s. Keep going` },
   untilPhoto: { icon: 'volume-high', text: 'A photo of the sky stops the sound' },
   silent: { icon: 'volume-mute', text: 'The sound is off for now' },
 } as const;
@@ -41,7 +41,7 @@ export function MissionFrame({ title, footer, children, ...screen }: MissionFram
   const cramped = useCramped();
   const soundLine = sound && (
     <View style={styles.sound}>
-      <Chip {...SOUND_LINES[sound]} color={colors.softText} />
+      <Chip {...SOUND_LINES[sound]} color={colors.softText} style={styles.overCamera} />
     </View>
   );
   return (
@@ -74,5 +74,6 @@ function TimeLeft() {
 
 const styles = StyleSheet.create({
   sound: { alignItems: 'center' },
+  overCamera: { backgroundColor: colors.scrim },
   time: { paddingHorizontal: 10, backgroundColor: colors.card },
 });

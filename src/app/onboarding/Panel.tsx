@@ -3,7 +3,7 @@ import { Animated, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
-import { useLargeText } from '@/components/display';
+import { useCramped, useLargeText } from '@/components/display';
 import { across, useGlide } from '@/components/motion';
 import { Sunrise } from '@/components/Sunrise';
 import { Text } from '@/components/Text';
@@ -11,7 +11,7 @@ import { colors, space } from '@/constants/theme';
 
 import type { Step } from './steps';
 
-const LEAST_SKY = 120;
+const LEAST_SKY = 60;
 
 interface PanelProps {
   step: Step;
@@ -23,17 +23,20 @@ interface PanelProps {
 
 export function Panel({ step: { title, text, Art }, direction, dawn }: PanelProps) {
   const { height } = useSafeAreaFrame();
+  const cramped = useCramped();
   // About what the words and buttons leave. A larger sun's glow would be cut off under the header.
-  const sky = Math.max(LEAST_SKY, height - (useLargeText() ? 440 : 340));
+  const sky = Math.max(LEAST_SKY, height - (useLargeText() ? 460 : 340));
   return (
     <>
       <View aria-hidden style={styles.scene}>
         <Sunrise sun={sky * (0.14 + dawn * 0.11)} hills={Math.round(sky * 0.09)} />
-        <Entrance key={title} direction={direction} style={styles.art}>
-          <Svg width="100%" height="100%" viewBox="0 0 300 280">
-            <Art />
-          </Svg>
-        </Entrance>
+        {!cramped && (
+          <Entrance key={title} direction={direction} style={styles.art}>
+            <Svg width="100%" height="100%" viewBox="0 0 300 280">
+              <Art />
+            </Svg>
+          </Entrance>
+        )}
       </View>
       <View style={[styles.ground, { paddingVertical: height * 0.025 }]}>
         <Entrance key={title} direction={direction} style={styles.words}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useSeparator } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { Note } from '@/components/Note';
 import { Text } from '@/components/Text';
@@ -26,6 +27,7 @@ export interface VerdictProps {
 export function MorningWon({ verdict, onDone }: VerdictProps) {
   const { feedback } = useServices();
   const locale = useLocale();
+  const separator = useSeparator();
   const saveFailed = useAppState((state) => state.saveFailed);
   const { morning, unlocked } = verdict;
   const work = (morning.repsCounted ? `${morning.repsCounted} / ` : '') + describeMission(morning);
@@ -41,7 +43,7 @@ export function MorningWon({ verdict, onDone }: VerdictProps) {
       iconColor={colors.gold}
       glow={colors.morning}
       title="Morning won"
-      summary={morning.upAt ? `${work} · up at ${formatTime(morning.upAt, locale)}` : work}
+      summary={morning.upAt ? `${work}${separator}up at ${formatTime(morning.upAt, locale)}` : work}
       art={<Confetti />}
       button={<Button variant="morning" title="Start the day" onPress={onDone} />}
     >

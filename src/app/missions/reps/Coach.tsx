@@ -67,8 +67,8 @@ export function Coach({ exercise, session }: CoachProps) {
         <>
           <DepthGauge session={session} />
           <View style={styles.privacy}>
-            <Icon name="lock-closed" size={13} color={colors.secondaryText} />
-            <Text preset="secondary" centered style={styles.promise}>
+            <Icon inline name="lock-closed" size={13} color={colors.secondaryText} />
+            <Text preset="secondary" style={styles.promise}>
               Video never leaves this phone
             </Text>
           </View>

@@ -1,6 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { useLargeText } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { useGlide } from '@/components/motion';
 import { Text } from '@/components/Text';
@@ -22,6 +23,7 @@ interface SkyScoreProps {
 /** What was taken for sky in the last photo, against what is needed. */
 export function SkyScore({ photo, photoSize }: SkyScoreProps) {
   const fraction = photo?.fraction ?? 0;
+  const caption = useLargeText() ? 'secondary' : 'caption';
   const scaleX = useGlide(fraction, { duration: 400 });
   const color = fraction >= PASS_FRACTION ? colors.good : colors.morning;
   return (
@@ -54,7 +56,7 @@ export function SkyScore({ photo, photoSize }: SkyScoreProps) {
           </View>
           <View style={styles.mark} />
         </View>
-        <Text preset="caption">Photos are never kept or sent</Text>
+        <Text preset={caption}>Photos are never kept or sent</Text>
       </View>
     </Card>
   );
