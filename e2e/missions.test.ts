@@ -10,7 +10,7 @@ import {
   startMission,
   tap,
 } from './harness/steps';
-import { at, onBothPlatforms, phone, problems, withDevPhone } from './harness/underTest';
+import { at, onBothPlatforms, page, phone, problems, withDevPhone } from './harness/underTest';
 
 withDevPhone();
 
@@ -62,6 +62,14 @@ onBothPlatforms(() => {
     await see('Problem 3 of 3');
     await solve(1);
     await expectWon({ missionType: 'math' });
+  });
+
+  test('math takes its answer from a keyboard too', async () => {
+    await begin('math');
+    await page.keyboard.type(`${await rightAnswer()}0`);
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Enter');
+    await see('Problem 2 of 3');
   });
 
   test('meditation is silent, pauses and rings when the app is left, and ends with a tap', async () => {
