@@ -19,13 +19,12 @@ export async function prepare(page: Page): Promise<void> {
   await page.evaluate('window.__name = (named) => named');
 }
 
-export const axeFaults = (page: Page): Promise<string[]> =>
-  page.evaluate(async () => {
-    const { violations } = await window.axe.run('.screen', { resultTypes: ['violations'] });
-    return violations.flatMap(({ id, help, nodes }) =>
-      nodes.map(({ html }) => `axe ${id}: ${help}. ${html.slice(0, 90)}`),
-    );
-  });
+export async function axeFaults(page: Page): Promise<string[]> {
+  const { violations } = await page.evaluate(() => window.axe.run('.screen', { reporter: 'no-passes' }));
+  return violations.flatMap(({ id, help, nodes }) =>
+    nodes.map(({ html }) => `axe ${id}: ${help}. ${html.slice(0, 90)}`),
+  );
+}
 
 export const measure = (page: Page, limits: Limits): Promise<string[]> => page.evaluate(layoutFaults, limits);
 

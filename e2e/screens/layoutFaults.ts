@@ -56,8 +56,8 @@ export function layoutFaults({ smallestTarget, smallestText }: Limits): string[]
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const lines = [...range.getClientRects()].filter(({ width }) => width > 0).map(ink);
-      const isAddress = /\w[.@]\w{2}/.test(word) && word.length > 12;
-      if (lines.length > 1 && !isAddress) faults.add(`“${word}” breaks in the middle`);
+
+      if (lines.length > 1) faults.add(`“${word}” breaks in the middle`);
       if (lines.some((box) => isCutOff(box, holder))) faults.add(`${nameOf(holder)} is clipped or overflows`);
       words.push(...lines.map((box) => ({ box, holder, scroller })));
     }

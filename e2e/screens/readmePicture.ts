@@ -63,7 +63,7 @@ export async function writeReadmePicture(): Promise<void> {
   const width = screens.length * (WIDTH + GAP) - GAP;
   const { size } = await sharp({ create: { width, height: HEIGHT, channels: 4, background: '#0000' } })
     .composite(await Promise.all(rounded))
-    .webp({ quality: 94, smartSubsample: true })
+    .webp({ quality: 92, smartSubsample: true })
     .toFile(FILE);
   console.log(`Wrote ${FILE}, ${Math.round(size / 1000)} kB.`);
 }

@@ -47,6 +47,7 @@ const lockApps = inOrder(tap(/^Bedtime lock/, 'switch'), tap('Scrollo', 'switch'
 const mission = (missionType: Alarm['missionType']) => inOrder(pro, ring({ missionType }), startMission);
 const photo = (result: number | 'dark' | 'error' | 'hang') =>
   inOrder(call('scriptSky', result), tap('Take photo'));
+const skipADay = inOrder(call('emergencySkip'), tap('Continue'), call('advanceToNextRing'));
 const win = inOrder(startMission, call('doReps', 10));
 const testAlarm = inOrder(addAlarm(), tap('Test alarm'));
 const crash = inOrder(
@@ -132,6 +133,7 @@ export const STATES: Record<string, State[]> = {
     ['two-alarms', 'stops 2 alarms', pro, addAlarm({ time: '10:05' }), ring(), wait(300)],
     ['resumed', '4 done', ring(), startMission, call('doReps', 4), tap('Back')],
     ['skip', 'Skip this morning', pro, ring(), tap(/^Emergency skip/)],
+    ['no-skips-left', 'skip · 0 left', pro, ring(), skipADay, skipADay, skipADay],
     ['test', 'End test', testAlarm, wait(15)],
   ],
   reps: [

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: space.target,
     justifyContent: 'center',
+    paddingVertical: space.hair,
     borderRadius: radius.segment + 2,
     borderWidth: 2,
     borderColor: colors.card,

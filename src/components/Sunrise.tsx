@@ -14,6 +14,9 @@ const STARS = scatter(70).filter(({ x, y }) => y < 0.1 || y > 0.8 || Math.abs(x 
 const LOW_SKY = { colors: [colors.night, colors.dusk, colors.dawn], locations: [0, 0.62, 1] } as const;
 const FULL_SKY = { colors: [...LOW_SKY.colors, colors.morning], locations: [0, 0.52, 0.82, 1] } as const;
 
+/** The sky ends behind the hills. Level with their foot, it shows as a line where a point isn't whole pixels. */
+const TUCK = 3;
+
 interface SunriseProps {
   /** The height of the level ground under the hills, where text can sit. */
   ground?: number;
@@ -52,20 +55,21 @@ export function Sunrise({ ground = 0, hills = 56, sun = 132, sunAt = 0.5, low, r
         <Animated.View
           style={[
             styles.light,
-            { left: `${sunAt * 100}%`, marginLeft: -glow / 2, bottom: hills * 0.62 - glow / 2 },
+            { left: `${sunAt * 100}%`, marginLeft: -glow / 2, bottom: hills * 0.62 - TUCK - glow / 2 },
             { transform: [{ translateY: across(risen, [sun * 0.7, 0]) }] },
           ]}
         >
           <Glow size={glow} color={colors.morning} centre={low ? 0.7 : 0.95} />
           <View style={[styles.sun, { width: sun, height: sun }]} />
         </Animated.View>
-        <View style={styles.hills}>
-          <Svg width="100%" height={hills} viewBox="0 0 390 56" preserveAspectRatio="none">
-            <Path d="M0 20C45 0 105 -2 165 9S310 26 390 2V56H0Z" fill={colors.farHill} />
-            <Path d="M0 38C70 56 170 54 250 42S355 28 390 36V56H0Z" fill={colors.nearHill} />
-          </Svg>
-        </View>
       </LinearGradient>
+      <View style={[styles.hills, { bottom: ground - 1 }]}>
+        <Svg width="100%" height={hills} viewBox="0 0 390 56" preserveAspectRatio="none">
+          <Path d="M0 20C45 0 105 -2 165 9S310 26 390 2V53H0Z" fill={colors.farHill} />
+          <Path d="M0 38C70 56 170 54 250 42S355 28 390 36V56H0Z" fill={colors.nearHill} />
+        </Svg>
+      </View>
+
       <View style={[styles.ground, { height: ground }]} />
     </Animated.View>
   );
@@ -73,9 +77,9 @@ export function Sunrise({ ground = 0, hills = 56, sun = 132, sunAt = 0.5, low, r
 
 const styles = StyleSheet.create({
   scene: { overflow: 'hidden', pointerEvents: 'none' },
-  sky: { flex: 1 },
+  sky: { flex: 1, marginBottom: TUCK, overflow: 'hidden' },
   light: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   sun: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.sun },
-  hills: { position: 'absolute', left: 0, right: 0, bottom: -1 },
+  hills: { position: 'absolute', left: 0, right: 0 },
   ground: { backgroundColor: colors.nearHill },
 });

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 
-import { useTextScale } from './display';
+import { useLargeText, useTextScale } from './display';
 
 interface Face {
   size: number;
@@ -39,6 +39,9 @@ export interface TextProps extends NativeTextProps, Partial<Face> {
   maxScale?: number;
 }
 
+/** Large text has few words to a line, and would often leave “AM” or “min” alone on the next. */
+const withUnitsAttached = (words: string) => words.replace(/(\d) (?=(?:[AP]M|min|[dhs])\b)/g, '$1\u00A0');
+
 /** Inter's tabular setting widens hyphens and spaces too, so among words only the figures get it. */
 const withTabularFigures = (words: string) =>
   words.split(/(\d[\d:]*)/).map((part, index) =>
@@ -66,7 +69,8 @@ export function Text({
   const face = PRESETS[preset];
   const plain = size ?? face.size;
   const fontSize = Math.min(plain * Math.min(useTextScale(), maxScale), Math.max(plain, LARGEST_GROWN));
-  const amongWords = tabular && typeof children === 'string' && children.includes(' ');
+  const content = useLargeText() && typeof children === 'string' ? withUnitsAttached(children) : children;
+  const amongWords = tabular && typeof content === 'string' && /\s/.test(content);
   return (
     <NativeText
       allowFontScaling={false}
@@ -85,7 +89,7 @@ export function Text({
         style,
       ]}
     >
-      {amongWords ? withTabularFigures(children) : children}
+      {amongWords ? withTabularFigures(content) : content}
     </NativeText>
   );
 }

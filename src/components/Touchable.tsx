@@ -28,7 +28,11 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps) {
         notePress(control);
         onPress?.(event);
       }}
-      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        rest.disabled && !rest['aria-busy'] && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useSeparator } from '@/components/display';
 import { Icon } from '@/components/Icon';
 import { Note } from '@/components/Note';
 import { Switch } from '@/components/Switch';
@@ -30,6 +31,7 @@ interface AlarmRowProps {
 export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
   const { setEnabled } = useActions();
   const locale = useLocale();
+  const separator = useSeparator();
   const isPro = useAppState(({ entitlement }) => entitlement.isPro);
   const { attempt, refusal, clearRefusal } = useAttempt();
   // A clash is about the other alarms as they were.
@@ -93,7 +95,7 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
                 color={alarm.enabled ? colors.morning : ink}
               />
               <Text preset="secondary" style={styles.words}>
-                {details.join(' · ')}
+                {details.join(separator)}
               </Text>
             </View>
           </Touchable>
@@ -113,7 +115,7 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
           </View>
           {skip?.skipped && (
             <View style={styles.skipped}>
-              <Icon name="play-skip-forward" size={16} color={colors.morning} />
+              <Icon inline name="play-skip-forward" size={16} color={colors.morning} />
               <Text size={14} style={styles.words}>
                 Skipping {formatDate(skip.date, 'short', locale)}
               </Text>

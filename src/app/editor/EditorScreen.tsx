@@ -162,5 +162,5 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   time: { gap: space.hair },
-  form: { gap: space.gap, marginTop: -space.hair },
+  form: { gap: 10, marginTop: -space.hair },
 });

@@ -75,9 +75,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
-    paddingTop: 14,
-    paddingBottom: 14,
+    minHeight: 46,
+    paddingTop: 13,
+    paddingBottom: 13,
     paddingHorizontal: 0,
     // A phone grows the field with its text by itself. A browser has to be told to.
     ...{ fieldSizing: 'content' },

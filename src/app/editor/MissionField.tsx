@@ -43,11 +43,11 @@ export function MissionField({ draft, kept, onChange, onChoosePro }: MissionFiel
 
   return (
     <View style={styles.field}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, !largeText && styles.snug]}>
         <Text role="heading" preset="section">
           Mission
         </Text>
-        <Button variant="link" title="Try mission" onPress={() => tryMission(draft)} />
+        <Button variant="link" title="Try mission" style={styles.flush} onPress={() => tryMission(draft)} />
       </View>
       <View role="radiogroup" aria-label="Mission" style={styles.tiles}>
         {MISSION_TYPES.map((missionType) => {
@@ -116,10 +116,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: -space.tight,
-    marginBottom: -space.gap,
-    marginRight: -space.tight,
   },
+  flush: { marginHorizontal: -space.tight },
+  snug: { marginTop: -space.tight, marginBottom: -space.gap },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   tile: {
     flexGrow: 1,

@@ -20,6 +20,9 @@ const SKY_PHOTOS = [
   { title: 'Multi-class Weather Dataset', detail: 'By Gbeminiyi Ajayi · CC BY 4.0' },
 ];
 
+/** Lets a line end after a slash. */
+const breakable = (address: string) => address.replaceAll('/', '/\u200B');
+
 interface LicencesPageProps {
   header: ReactNode;
 }
@@ -33,7 +36,7 @@ export function LicencesPage({ header }: LicencesPageProps) {
       sheet={
         opened && (
           <Sheet
-            title={opened.name}
+            title={breakable(opened.name)}
             onClose={close}
             footer={<Button variant="secondary" title="Done" onPress={close} />}
           >
@@ -44,7 +47,9 @@ export function LicencesPage({ header }: LicencesPageProps) {
     >
       <Section
         title="Photo credits"
-        footnote="The sky model learnt from these. No photo is in the app. CC BY 4.0 is at creativecommons.org/licenses/by/4.0."
+        footnote={breakable(
+          'The sky model learnt from these. No photo is in the app. CC BY 4.0 is at creativecommons.org/licenses/by/4.0.',
+        )}
       >
         <RowGroup>
           {SKY_PHOTOS.map((source) => (
@@ -58,7 +63,7 @@ export function LicencesPage({ header }: LicencesPageProps) {
             {credits.map((credit) => (
               <Row
                 key={credit.name}
-                title={credit.name}
+                title={breakable(credit.name)}
                 detail={credit.licence}
                 onPress={() => setOpened(credit)}
               />

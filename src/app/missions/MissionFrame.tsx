@@ -15,7 +15,7 @@ import { useTimeLeft } from '@/hooks/useNow';
 
 const SOUND_LINES = {
   full: { icon: 'volume-high', text: 'Progress turns the sound down' },
-  quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND}\u00A0s. Keep going` },
+  quiet: { icon: 'volume-low', text: `Sound is down for ${PROGRESS_HOLD / SECOND} s. Keep going` },
   untilPhoto: { icon: 'volume-high', text: 'A photo of the sky stops the sound' },
   silent: { icon: 'volume-mute', text: 'The sound is off for now' },
 } as const;

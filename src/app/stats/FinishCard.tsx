@@ -39,7 +39,9 @@ export function FinishCard({ month, trend, loading }: FinishCardProps) {
   return (
     <ChartCard title="Ring to finish" figure={formatSeconds(typical)}>
       <View style={styles.change}>
-        {change ? <Icon name={change < 0 ? 'trending-down' : 'trending-up'} size={18} color={color} /> : null}
+        {change ? (
+          <Icon inline name={change < 0 ? 'trending-down' : 'trending-up'} size={18} color={color} />
+        ) : null}
         <Text preset="secondary" color={color} style={styles.words}>
           {describeChange(change, nameMonth(shiftMonth(month, -1), locale))}
         </Text>

@@ -25,6 +25,7 @@ test('day one invites, and a morning outlives its alarm', async () => {
   await ring({ time: '07:00' });
   await phone.act((actions) => actions.deleteAlarm(phone.inspect().alarms[0].id));
   await press('Continue');
+  await press('Stats');
   expect(screen.getByLabelText('Week of Jan 11: 0% won')).toBeOnTheScreen();
   await press('Monday, lost');
   expect(screen.getByText('7:00 AM')).toBeOnTheScreen();
