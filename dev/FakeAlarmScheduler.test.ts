@@ -317,6 +317,15 @@ describe('the plan for iOS', () => {
     expect(until(at('08:00', 13)).heard).toBe(0);
   });
 
+  test('stays quiet after a win at a time that daylight saving left out', async () => {
+    const { ring, until, change, win } = await bedtime('ios', [{ time: '02:20' }]);
+    change({ now: Date.parse('2027-03-13T22:00-05:00') });
+    until(Date.parse('2027-03-14T03:22-04:00'));
+    await win();
+    ring.setApp('closed');
+    expect(until(Date.parse('2027-03-14T12:00-04:00')).heard).toBe(0);
+  });
+
   test('keeps no hold across a restart, whatever the clock says', async () => {
     const { ring, until, change, open } = await bedtime('ios');
     until(at('07:01'));

@@ -42,6 +42,14 @@ describe.each(['ios', 'android'])('on %s, the bedtime lock', (platform) => {
     expect(await shieldedAt('11T07:35')).toBe(false);
   });
 
+  it('stays off after a deadline when a flight west puts the clock before another alarm’s lock', async () => {
+    await phone.addAlarm({ time: '08:00', bedtimeLockAt: '06:00' });
+    expect(await shieldedAt('11T07:05')).toBe(true);
+    await phone.kill();
+    await phone.setZone('America/Los_Angeles');
+    expect(await shieldedAt('11T07:30')).toBe(false);
+  });
+
   it('lifts when Pro is refunded', async () => {
     expect(await shieldedAt('10T23:00')).toBe(true);
     phone.billing.refund();

@@ -1,4 +1,3 @@
-import type { Alarm } from '../alarms/alarm';
 import { ringsUntil } from '../alarms/upcoming';
 import { isPending } from '../mornings/morning';
 import { morningId } from '../mornings/morningId';
@@ -72,7 +71,8 @@ function locksOfPendingMornings({ alarms, mornings, deadlines }: LockSituation):
   });
 }
 
-function locksOfComingRings(alarms: readonly Alarm[], situation: LockSituation): LockTimes[] {
+function locksOfComingRings(situation: LockSituation): LockTimes[] {
+  const alarms = situation.alarms.filter(({ bedtimeLockAt }) => bedtimeLockAt);
   // A set time stays armed after Smart Wake has rung early, but its lock belongs to the early morning.
   const rung = new Set(situation.mornings.map(({ id }) => id));
   return ringsUntil(situation.now + LOCK_HORIZON, { ...situation, alarms }).flatMap(
@@ -83,41 +83,15 @@ function locksOfComingRings(alarms: readonly Alarm[], situation: LockSituation):
   );
 }
 
-const byStart = (a: LockSpan, b: LockSpan) => a.start - b.start;
-
-function merge(locks: readonly LockTimes[], { now, offsetAt }: LockSituation) {
-  const wanted = locks
-    .map((times) => ({ ...times, ...lockSpan(times, offsetAt) }))
-    .filter(({ start, end }) => end > Math.max(start, now))
-    .sort(byStart);
-
-  const merged: typeof wanted = [];
-  for (const lock of wanted) {
-    const last = merged.at(-1);
-    if (!last || lock.start > last.end) merged.push(lock);
-    else if (lock.end > last.end) Object.assign(last, { end: lock.end, endAt: lock.endAt });
-  }
-  return merged;
-}
-
 /**
- * Every lock of the future in which the user does nothing, in order. Overlapping ones are merged, except for those
- * that Smart Wake may end early: native code has to find such a lock by its set time, and shorten it alone.
+ * Every lock of the future in which the user does nothing, in order. Apps are shielded while any is in force. Those
+ * that overlap stay apart here, since Smart Wake or a change of zone can move one's end and not the other's.
  */
 export function bedtimeLocks(situation: LockSituation, appSelectionToken: string | null): LockConfig[] {
-  const alarms = situation.alarms.filter(({ bedtimeLockAt }) => bedtimeLockAt);
-  if (appSelectionToken === null || alarms.length === 0) return [];
-  const coming = (smartWake: boolean) =>
-    locksOfComingRings(
-      alarms.filter(({ smartWakeMinutes }) => (smartWakeMinutes !== null) === smartWake),
-      situation,
-    );
-  const groups = [
-    [...locksOfPendingMornings(situation), ...coming(false)],
-    ...coming(true).map((lock) => [lock]),
-  ];
-  return groups
-    .flatMap((group) => merge(group, situation))
-    .sort(byStart)
-    .map(({ startTime, endAt }) => ({ appSelectionToken, startTime, endAt }));
+  if (appSelectionToken === null) return [];
+  return [...locksOfPendingMornings(situation), ...locksOfComingRings(situation)]
+    .map((times) => ({ times, span: lockSpan(times, situation.offsetAt) }))
+    .filter(({ span }) => span.end > Math.max(span.start, situation.now))
+    .sort((a, b) => a.span.start - b.span.start)
+    .map(({ times }) => ({ appSelectionToken, ...times }));
 }

@@ -47,7 +47,10 @@ export async function catchUp(context: Context): Promise<RingReport | null> {
   const test = report?.test ?? state.test;
   context.set({
     ...showMornings(state, { ...current, run: withTestRing(context, current.run, test) }, now),
-    alarms: alarms.map((alarm) => (isOver(alarm, outlook, missedIds) ? { ...alarm, enabled: false } : alarm)),
+    // Without a report, a one-off's ring may still be waiting in the journal.
+    alarms: alarms.map((alarm) =>
+      report && isOver(alarm, outlook, missedIds) ? { ...alarm, enabled: false } : alarm,
+    ),
     deadlines,
     notices,
     test,

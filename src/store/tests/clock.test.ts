@@ -27,6 +27,16 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     },
   );
 
+  test('a report lost hours after a one-off doesn’t lose its morning', async () => {
+    await phone.addAlarm({ time: '06:00' });
+    await phone.kill();
+    await phone.advanceTo(jan(11, '12:00'));
+    phone.scheduler.failNext('report');
+    await phone.openApp();
+    await phone.advanceBy(10 * SECOND);
+    expect(outcomes(phone)).toEqual(['lost', 'lost']);
+  });
+
   test('after the clock went back, opening the app doesn’t change the widget’s outcome', async () => {
     await winAt(phone, jan(11, '07:20'));
     await phone.setClock(jan(11, '06:00'));

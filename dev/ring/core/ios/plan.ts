@@ -163,9 +163,9 @@ function chains(
   const queue = [...mornings];
   let coveredUntil = from;
   for (let morning = queue.shift(); morning && alerts.length < room; morning = queue.shift()) {
-    const { alarm, next, local, repeating: days } = morning;
-    const daily =
-      local !== null && days.length === WEEKDAYS.length && local + MORNING_LENGTH - localNow <= DAY;
+    const { alarm, next, local, repeating: days, justShifted } = morning;
+    const repeats = days.length === WEEKDAYS.length && !justShifted;
+    const daily = local !== null && repeats && local + MORNING_LENGTH - localNow <= DAY;
     for (let delay = REFIRE_DELAY; delay < MORNING_LENGTH && alerts.length < room; delay += REFIRE_DELAY) {
       if (next.at + delay < coveredUntil) continue;
       const trigger: Trigger =

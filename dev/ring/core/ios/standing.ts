@@ -26,6 +26,8 @@ export interface Upcoming {
   repeating: Weekday[];
   /** Later dates that have had their morning already. */
   settled: LocalDate[];
+  /** The clocks have just gone forward, so a repeat of a time that they left out is still to fire. */
+  justShifted: boolean;
 }
 
 export function steadyLocal(occurrence: Occurrence, offsetAt: OffsetAt): Local | null {
@@ -60,6 +62,7 @@ export function upcomingOf(
     local,
     repeating: WEEKDAYS.filter((day) => days.includes(day) && !excepted.includes(day)),
     settled,
+    justShifted: offsetAt(seen.now - LONGEST_CLOCK_SHIFT) < offsetAt(seen.now),
   };
 }
 
