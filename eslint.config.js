@@ -56,6 +56,15 @@ module.exports = defineConfig([
     ['src/domain/**'],
     [dev, platform, nativeModules, layers('app', 'components', 'hooks', 'store', 'services')],
   ),
+  importsOf(
+    ['simulation/oracle/**'],
+    [
+      {
+        regex: '^(?!\\./\\w+$)',
+        message: 'The oracle shares no code with what it judges, not even a library.',
+      },
+    ],
+  ),
   {
     files: ['src/**'],
     ignores: [...TESTS, ...REAL_SERVICES],
