@@ -47,6 +47,9 @@ export async function shoot(page: Page): Promise<Buffer[]> {
   for (let screen = 1; screen <= screens; screen++) {
     const top = screen === screens ? hidden : (screen - 1) * (shown - OVERLAP);
     await scroller.evaluate((element, y) => void (element.scrollTop = y), top);
+    await page.evaluate(
+      () => new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted))),
+    );
     pictures.push(await page.screenshot({ type: 'jpeg', quality: 90, caret: 'initial' }));
   }
   return pictures;

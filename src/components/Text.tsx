@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { fonts } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
 
-import { useLargeText, useTextScale } from './display';
+import { useTextScale } from './display';
 
 interface Face {
   size: number;
@@ -67,9 +67,10 @@ export function Text({
   ...rest
 }: TextProps) {
   const face = PRESETS[preset];
+  const scale = useTextScale();
   const plain = size ?? face.size;
-  const fontSize = Math.min(plain * Math.min(useTextScale(), maxScale), Math.max(plain, LARGEST_GROWN));
-  const content = useLargeText() && typeof children === 'string' ? withUnitsAttached(children) : children;
+  const fontSize = Math.min(plain * Math.min(scale, maxScale), Math.max(plain, LARGEST_GROWN));
+  const content = scale > 1 && typeof children === 'string' ? withUnitsAttached(children) : children;
   const amongWords = tabular && typeof content === 'string' && /\s/.test(content);
   return (
     <NativeText

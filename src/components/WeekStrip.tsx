@@ -12,7 +12,7 @@ import { weekRow } from './week';
 
 export const DAY_MARKS: Record<DayMark, { words: string; icon: IconName | null; ink: string; fill: string }> =
   {
-    won: { words: 'won', icon: 'checkmark-sharp', ink: colors.onMorning, fill: colors.morning },
+    won: { words: 'won', icon: 'mdi:check-bold', ink: colors.onMorning, fill: colors.morning },
     lost: { words: 'lost', icon: 'close', ink: colors.destructiveText, fill: colors.selected },
     skipped: { words: 'skipped', icon: 'mdi:skip-next', ink: colors.text, fill: colors.selected },
     pending: { words: 'ringing', icon: 'alarm', ink: colors.morning, fill: colors.selected },
@@ -34,22 +34,24 @@ export function WeekStrip({ days, locale, today, onPressDay }: WeekStripProps) {
         const { words, icon, ink, fill } = DAY_MARKS[mark];
         const day = {
           'aria-label': `${formatDate(date, 'weekday', locale)}, ${words}`,
-          style: styles.day,
+          style: styles.target,
           children: (
-            <>
-              <View style={[styles.dot, { backgroundColor: fill }]}>
-                {icon && <Icon name={icon} size={17} color={ink} />}
-              </View>
-              <Text preset={date === today ? 'label' : 'caption'} size={12}>
-                {formatDate(date, 'weekdayNarrow', locale)}
-              </Text>
-            </>
+            <View style={[styles.dot, { backgroundColor: fill }]}>
+              {icon && <Icon name={icon} size={17} color={ink} />}
+            </View>
           ),
         };
-        return onPressDay ? (
-          <Touchable key={date} {...day} onPress={() => onPressDay(date)} />
-        ) : (
-          <View key={date} accessible role="img" {...day} />
+        return (
+          <View key={date} style={styles.day}>
+            {onPressDay ? (
+              <Touchable {...day} onPress={() => onPressDay(date)} />
+            ) : (
+              <View accessible role="img" {...day} />
+            )}
+            <Text aria-hidden preset={date === today ? 'label' : 'caption'} size={12} centered>
+              {formatDate(date, 'weekdayNarrow', locale)}
+            </Text>
+          </View>
         );
       })}
     </View>
@@ -58,6 +60,7 @@ export function WeekStrip({ days, locale, today, onPressDay }: WeekStripProps) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: space.hair },
+  day: { flex: 1, marginTop: -space.hair },
+  target: { height: space.target, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 33, height: 33, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
 });
