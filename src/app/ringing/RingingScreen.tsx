@@ -99,7 +99,8 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
       <View style={styles.above} />
       <Pinned>
         <Text preset="strong" size={19} maxScale={1.4} centered>
-          {formatDate(date, 'long', locale)}
+          {/* The first use of `Intl` is slow, so the date keeps its place and comes with the sunrise. */}
+          {shown ? formatDate(date, 'long', locale) : ' '}
         </Text>
         <View
           ref={heading}
