@@ -12,8 +12,9 @@ import { FakeSkyClassifier } from '../FakeSkyClassifier';
 import { liveSkyCamera } from '../sky/liveSkyCamera';
 import type { AppProcess } from '../system/AppProcess';
 import { Signal } from '../system/Signal';
+import { offsetsAround, offsetsOf } from '../system/zones';
 import { loadSystem, localDisk, saveSystem } from './localDisk';
-import { isLoading, pageIdle, reactIdle } from './settling';
+import { isLoading, nextFrame, pageIdle, reactIdle } from './settling';
 import { computerZone, deviceLikeComputer } from './thisComputer';
 
 /** What the system draws over the app. */
@@ -161,11 +162,13 @@ export class BrowserPhone {
     this.inOtherTab = false;
     this.tabs.postMessage('taken');
     const now = Date.now();
-    const { phone, realTime, autoplay } = loadSystem() ?? {
+    const { phone, offsets, realTime, autoplay } = loadSystem() ?? {
       phone: { now, zone: computerZone(), permissions: choicesAtInstall('ios') },
+      offsets: [],
       realTime: now,
       autoplay: true,
     };
+    offsetsOf(phone.zone, offsets);
     this.build({ ...phone, onboarded: false });
     this.setRunning(realTime !== null);
     this.setAutoplay(autoplay);
@@ -178,8 +181,8 @@ export class BrowserPhone {
 
   private build(start: PhoneStart): void {
     const phone = (this.phone = new FakePhone(
-      { device: deviceLikeComputer(), ...start, disk: localDisk },
-      { launch: (app) => this.show(app), settle: async () => void (this.launch && (await reactIdle())) },
+      { ...start, device: start.device ?? deviceLikeComputer(), disk: localDisk },
+      { launch: (app) => this.show(app), settle: () => this.appIdle() },
     ));
     this.sheet = null;
 
@@ -228,6 +231,15 @@ export class BrowserPhone {
     this.redraw();
   }
 
+  private async appIdle(): Promise<void> {
+    if (!this.launch) return;
+    await reactIdle();
+    if (this.started) return;
+    // A phone draws on a thread of its own, where a timer that is due can't hold back a finished first frame.
+    await nextFrame();
+    await reactIdle();
+  }
+
   /** An app that waits for a slow disk stays blank until time passes. */
   private drawn(): Promise<void> {
     const { phone } = this;
@@ -257,16 +269,17 @@ export class BrowserPhone {
     return result;
   }
 
-  /** What happens during a call is stored and drawn once, when it ends. */
+  /** What happens during a call or the page's start is stored and drawn once, when it ends. */
   private keep = (): void => {
-    if (this.queued > 0) return;
+    if (this.queued > 0 || !this.started) return;
     this.save();
     this.redraw();
   };
 
   private save(): void {
     if (this.inOtherTab) return;
-    saveSystem({ phone: this.phone.save(), realTime: this.realTime, autoplay: this.autoplay });
+    const { phone, realTime, autoplay } = this;
+    saveSystem({ phone: phone.save(), offsets: offsetsAround(phone.clock), realTime, autoplay });
   }
 
   private redraw = (): void => {

@@ -2,6 +2,7 @@ import { parseJson } from '@/store/persistence/format';
 
 import type { SavedPhone } from '../FakePhone';
 import type { Disk } from '../FakeStorage';
+import type { KnownOffsets } from '../system/zones';
 
 const DISK = 'daywon/disk/';
 /** The fakes' own formats aren't checked, so a change to any of them takes a new number here. */
@@ -18,6 +19,7 @@ export const localDisk: Disk = {
 
 interface SavedSystem {
   phone: SavedPhone;
+  offsets: KnownOffsets;
   /** The real time that the phone's clock had caught up with. Null while it stands still. */
   realTime: number | null;
   autoplay: boolean;

@@ -26,7 +26,7 @@ export const reactIdle = (): Promise<void> =>
   });
 
 /** A hidden tab draws no frames. */
-const nextFrame = () =>
+export const nextFrame = () =>
   new Promise((resolve) => (document.hidden ? setTimeout(resolve) : requestAnimationFrame(resolve)));
 
 /** Metro's loader takes a lazy bundle's script out of the head again when it has run. */
