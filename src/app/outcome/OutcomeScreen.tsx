@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 
 import { useBackButton } from '@/components/useBackButton';
+import { isOutdated } from '@/domain/mornings/verdict';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
+import { useFact } from '@/hooks/useSituation';
 
 import { MorningOver } from './MorningOver';
 import { MorningWon } from './MorningWon';
@@ -19,8 +21,13 @@ export function OutcomeScreen({ onShown }: OutcomeScreenProps) {
   useBackButton(onDone);
   useEffect(() => void onShown(), [onShown]);
 
+  const outdated = useFact(({ now }) => verdict !== null && isOutdated(verdict, now));
+  useEffect(() => {
+    if (outdated) dismissVerdict();
+  }, [dismissVerdict, outdated]);
+
   if (run) return <RehearsalDone run={run} onDone={onDone} />;
-  if (!verdict) return null;
+  if (!verdict || outdated) return null;
   const Outcome = verdict.morning.outcome === 'won' ? MorningWon : MorningOver;
   return <Outcome verdict={verdict} onDone={onDone} />;
 }

@@ -1,7 +1,7 @@
 import { newlyUnlocked } from '@/domain/achievements/achievements';
 import { isPending } from '@/domain/mornings/morning';
 import type { Mornings } from '@/domain/mornings/transitions';
-import { afterUnseen, isOutdated, verdictBetween } from '@/domain/mornings/verdict';
+import { afterUnseen, verdictBetween } from '@/domain/mornings/verdict';
 import type { Instant } from '@/domain/time/wallClock';
 
 import { tallyOf } from '../selectors';
@@ -14,14 +14,13 @@ export function showMornings(state: AppState, { mornings, run }: Mornings, now: 
   const reached = verdictBetween(state.mornings, mornings, earlier.tally.streak, preferences.restDays);
   const fresh =
     reached && afterUnseen(state.unseenVerdict, { ...reached, unlocked: unlocked.map(({ key }) => key) });
-  const standing = state.verdict && isOutdated(state.verdict, now) ? null : state.verdict;
   const ringing = mornings.some(isPending);
   return {
     mornings,
     run,
     rehearsalFinished: state.rehearsalFinished && !ringing,
     achievements: [...achievements, ...unlocked],
-    verdict: ringing ? null : (fresh ?? standing),
+    verdict: ringing ? null : (fresh ?? state.verdict),
     unseenVerdict: foreground && !ringing ? null : (fresh ?? state.unseenVerdict),
   };
 }
