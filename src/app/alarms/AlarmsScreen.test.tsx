@@ -125,6 +125,7 @@ test('a morning that a flight brings round again is warned about, until a one-of
   expect(screen.queryByText(/^No ring/)).toBeNull();
   await phone.setZone('America/Los_Angeles');
   expect(screen.getByText('No ring at 7:00 AM on Thursday')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No alarm/)).toBeNull();
   await press('Set a one-off alarm');
   await press('Save');
   expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-01-14T06:59-08:00'));

@@ -8,14 +8,16 @@ import { isRestDay } from './restDays';
 import { markDay } from './week';
 
 /**
- * The first day, from today to `lastDay`, that would end a live streak because it has no morning, no alarm and
+ * The first day, up to `lastDay`, that would end a live streak because it has no morning, no alarm and
  * no rest.
  */
 export function lapseDate(situation: Situation, lastDay: LocalDate): LocalDate | null {
   const { now, offsetAt, mornings, restDays } = situation;
-  if (shownStreak(situation).current === 0) return null;
+  const { current, lastCountedDate } = shownStreak(situation);
+  if (current === 0 || !lastCountedDate) return null;
   const rings = ringsUntil(toInstant({ date: lastDay, time: '12:00' }, offsetAt) + DAY, situation);
-  for (let day = dateAt(now, offsetAt); day <= lastDay; day = shiftDate(day, 1)) {
+  // Not from today, which after a flight can be a day before the streak began.
+  for (let day = lastCountedDate; day <= lastDay; day = shiftDate(day, 1)) {
     if (markDay(day, mornings, restDays).mark === 'none' && !rings.some(({ date }) => date === day))
       return day;
   }
