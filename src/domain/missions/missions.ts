@@ -24,7 +24,7 @@ export const MISSIONS = {
 } as const satisfies Record<string, MissionRules>;
 
 export type MissionType = keyof typeof MISSIONS;
-export const MISSION_TYPES = Object.keys(MISSIONS) as MissionType[];
+export const MISSION_TYPES = Object.keys(MISSIONS) as [MissionType, ...MissionType[]];
 
 export interface Mission {
   missionType: MissionType;
