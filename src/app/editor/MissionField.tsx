@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: space.margin,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

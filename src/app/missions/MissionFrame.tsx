@@ -74,6 +74,6 @@ function TimeLeft() {
 
 const styles = StyleSheet.create({
   sound: { alignItems: 'center' },
-  overCamera: { backgroundColor: colors.scrim },
+  overCamera: { backgroundColor: `${colors.background}E6` },
   time: { paddingHorizontal: 10, backgroundColor: colors.card },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { Button } from '@/components/Button';
 import { deferred } from '@/components/deferred';
-import { useFirstFocus } from '@/components/focus';
+import { Heading } from '@/components/Heading';
 import { Pinned } from '@/components/Pinned';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -44,7 +44,6 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
   const [shown, setShown] = useState(false);
   const [skipping, setSkipping] = useState(false);
 
-  const heading = useFirstFocus<View>();
   const isTest = run.purpose === 'test';
   const mission = performedMission(run);
   const countsReps = MISSIONS[mission.missionType].unit === 'reps';
@@ -102,13 +101,7 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
           {/* The first use of `Intl` is slow, so the date keeps its place and comes with the sunrise. */}
           {shown ? formatDate(date, 'long', locale) : ' '}
         </Text>
-        <View
-          ref={heading}
-          accessible
-          role="heading"
-          aria-label={formatTime(time, locale)}
-          style={styles.clock}
-        >
+        <Heading aria-label={formatTime(time, locale)} style={styles.clock}>
           <Text preset="clock" size={Math.min(104, width / 4)} tabular>
             {digits}
           </Text>
@@ -117,7 +110,7 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
               {period}
             </Text>
           )}
-        </View>
+        </Heading>
         {run.label ? (
           <Text size={22} maxScale={1.2} centered style={styles.label}>
             {run.label}
