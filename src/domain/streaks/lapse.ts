@@ -12,7 +12,7 @@ import { markDay } from './week';
  * no rest.
  */
 export function lapseDate(situation: Situation, lastDay: LocalDate): LocalDate | null {
-  const { now, offsetAt, mornings, restDays } = situation;
+  const { offsetAt, mornings, restDays } = situation;
   const { current, lastCountedDate } = shownStreak(situation);
   if (current === 0 || !lastCountedDate) return null;
   const rings = ringsUntil(toInstant({ date: lastDay, time: '12:00' }, offsetAt) + DAY, situation);
