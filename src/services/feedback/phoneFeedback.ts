@@ -12,7 +12,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import type { Cue, Feedback } from './Feedback';
 
 const HAPTICS: Record<Cue, () => Promise<void>> = {
-  tick: selectionAsync,
+  tick: () => selectionAsync(),
   rep: () => impactAsync(ImpactFeedbackStyle.Heavy),
   right: () => impactAsync(ImpactFeedbackStyle.Medium),
   wrong: () => notificationAsync(NotificationFeedbackType.Error),
