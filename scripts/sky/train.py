@@ -34,7 +34,9 @@ def varied(photos, masks):
     is_indoors = torch.tensor([kind not in OUTDOORS for kind, share in BATCH.items() for _ in range(share)])
     is_wild = is_indoors[:, None, None] & (between(0, 1) < 0.4)
     saturation = between(0.75, 1.25) + is_wild * between(0, 0.7)
-    cast = is_wild * between(-0.35, 0.5) * torch.tensor([1.0, 0, -1]) + (0.012 + 0.04 * is_wild) * torch.randn(count, 1, 3)
+    cast = is_wild * between(-0.35, 0.5) * torch.tensor([1.0, 0, -1]) + (0.012 + 0.04 * is_wild) * torch.randn(
+        count, 1, 3
+    )
     gain = between(0.78, 1.2) * (cast - cast.amax(2, keepdim=True)).exp()
     pixels = photos.permute(0, 2, 3, 1).flatten(1, 2) @ ((torch.eye(3) * saturation + (1 - saturation) / 3) * gain)
     black = between(-0.08, 0.1) + is_wild * between(0, 0.15)
@@ -54,12 +56,15 @@ def report(network, validation):
             skies.append((masks * (masks <= 1)).mean((1, 2, 3)) >= 0.5)
             others.append(masks.clamp(max=1).mean((1, 2, 3)) < 0.25)
         passes, skies, others = map(torch.cat, (passes, skies, others))
-        print(f"  {kind}: refused {(skies & ~passes).sum()}/{skies.sum()}, accepted {(others & passes).sum()}/{others.sum()}")
+        print(
+            f"  {kind}: refused {(skies & ~passes).sum()}/{skies.sum()}, accepted {(others & passes).sum()}/{others.sum()}"
+        )
 
 
 def train(folder, steps, minutes, out):
     training, validation = (
-        {kind: np.memmap(folder / f"{kind}.{split}", PICTURE, "r") for kind in BATCH} for split in ("train", "validation")
+        {kind: np.memmap(folder / f"{kind}.{split}", PICTURE, "r") for kind in BATCH}
+        for split in ("train", "validation")
     )
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
