@@ -326,6 +326,21 @@ describe('the plan for iOS', () => {
     expect(until(Date.parse('2027-03-14T12:00-04:00')).heard).toBe(0);
   });
 
+  test('stays quiet after a later morning in which the clocks go back', async () => {
+    const { ring, until, change } = await bedtime('ios', [{ time: '01:45' }]);
+    change({ now: Date.parse('2027-11-04T22:00-04:00') });
+    ring.setApp('closed');
+    until(Date.parse('2027-11-07T06:15Z'));
+    expect(until(Date.parse('2027-11-07T12:00Z')).heard).toBe(0);
+  });
+
+  test('hands an early ring to the system at once when the open app can’t be heard', async () => {
+    const { until, world } = await bedtime('ios', [{ smartWakeMinutes: 30 }], { mediaVolume: 0 });
+    world.sleep = [{ end: new Date(at('06:40')).toISOString(), stage: 'awake' }];
+    until(at('06:40'));
+    expect(until(at('06:41')).longestSilence).toBe(2 * SECOND);
+  });
+
   test('keeps no hold across a restart, whatever the clock says', async () => {
     const { ring, until, change, open } = await bedtime('ios');
     until(at('07:01'));

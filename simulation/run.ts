@@ -3,7 +3,7 @@ import { readOptions } from './options';
 import { EXCEPTIONS } from './oracle/exceptions';
 import { simulate } from './simulate';
 
-const FAILURES_TOLD = 3;
+const FAILURES_TOLD = 10;
 
 function printTable(
   lives: Biography[],

@@ -38,7 +38,7 @@ export async function reboot(life: Life) {
 export async function swipe(life: Life) {
   if (!life.phone.scheduler.alert) return;
   const reported = life.dice.chance(0.6);
-  life.oracle.swipe();
+  if (!reported) life.world.unreportedSwipeAt = life.world.elapsed;
   await life.happen(reported ? 'swipe' : 'swipe, unreported', (phone) => phone.swipeAway(reported));
 }
 

@@ -38,6 +38,11 @@ export class Ear {
     }
   }
 
+  /** The pending morning has only now begun, as far as the ring's code could tell. */
+  startAfresh(): void {
+    this.silentSince = null;
+  }
+
   /** Until a silence would be a millisecond too long. */
   get msUntilChange(): number {
     return this.silentSince === null ? Infinity : this.limitFrom(this.owedSince) + 1 - this.world.elapsed;

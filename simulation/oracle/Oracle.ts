@@ -58,13 +58,9 @@ export class Oracle {
     }
     if (conditions.app === 'behind') world.progressUntil = Math.min(world.progressUntil, elapsed);
     if (conditions.permitted !== undefined) world.surprises.add('widget-permission');
-    if (conditions.permitted || conditions.on) gap.cutAt = elapsed;
+    if (conditions.permitted) gap.permittedAt = elapsed;
     if (conditions.on) gap.bootedAt = elapsed;
     Object.assign(world, conditions);
-  }
-
-  swipe(): void {
-    this.world.gap.cutAt = this.world.elapsed;
   }
 
   faultIn(record: AppRecord): string | null {
@@ -96,7 +92,7 @@ export class Oracle {
     const { world } = this;
     if (ringRan && !world.permitted) forgetUnpermitted(world);
     if ((ringRan || world.attended) && world.permitted) ringLate(world);
-    if (ifOpened) settleDoubts(world, ifOpened);
+    if (ifOpened && settleDoubts(world, ifOpened)) this.ear.startAfresh();
     const keepsPlaying = () =>
       (world.app === 'front' || (world.app === 'behind' && world.playing)) &&
       world.pending.some(({ loud }) => loud);

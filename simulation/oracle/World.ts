@@ -35,8 +35,7 @@ export class Gap {
     [];
   /** How much ringing has been called for, or jumped over. */
   ringingFor = 0;
-  /** When a swipe, a restart or a revoked permission last ended the system's ring. */
-  cutAt: Elapsed = -Infinity;
+  permittedAt: Elapsed = -Infinity;
   bootedAt: Elapsed = -Infinity;
   /** The system is sounding, with an excuse, though no morning is pending. */
   astray = false;
@@ -55,12 +54,13 @@ export class World implements Facts {
   mornings: readonly LiveMorning[] = [];
   pending: readonly LiveMorning[] = [];
   restDays: Facts['restDays'] = [];
-  readonly skipsUsed = new Map<string, number>();
+  readonly skipsUsed = new Map<number, number>();
   pro = false;
   appsChosen = false;
   progressUntil: Elapsed = -Infinity;
   sleep: readonly SleepSample[] = [];
   sleepCheckedMinute: number | null = null;
+  unreportedSwipeAt: Elapsed = -Infinity;
 
   on = true;
   app: 'front' | 'behind' | 'closed' | 'stopped' = 'closed';

@@ -1,6 +1,6 @@
 import { type Alarm, isFree } from './facts';
 import { fallsOn, nextSetTime } from './setTimes';
-import { dayOf, printDay, SECOND } from './time';
+import { dayOf, SECOND } from './time';
 import type { World } from './World';
 
 // What the sleeper can ask of the app. Each returns false where the app has to refuse.
@@ -84,10 +84,17 @@ export function finish(world: World): boolean {
   return true;
 }
 
-const thisMonth = (world: World) => printDay(world.today).slice(0, 7);
+function thisMonth({ reading }: World): number {
+  const date = new Date(reading);
+  return 12 * date.getUTCFullYear() + date.getUTCMonth();
+}
 
-export const skipsLeft = (world: World): number =>
-  SKIPS_A_MONTH - (world.skipsUsed.get(thisMonth(world)) ?? 0);
+/** Moving the date back refills nothing, so skips that were used in the year ahead count too. */
+export function skipsLeft(world: World): number {
+  const now = thisMonth(world);
+  const counts = [...world.skipsUsed].map(([month, used]) => (month >= now && month <= now + 12 ? used : 0));
+  return SKIPS_A_MONTH - Math.max(0, ...counts);
+}
 
 export function emergencySkip(world: World): boolean {
   if (!world.pro || world.pending.length === 0 || skipsLeft(world) === 0) return false;

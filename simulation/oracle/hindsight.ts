@@ -34,8 +34,8 @@ function slotsInDoubt({ gap, elapsed, now, zone, handset }: World): Slot[] {
   return [...recent, ...near, ...gap.displaced];
 }
 
-/** Takes the app's word for the mornings in doubt, and for the time stamps of the gap's others. */
-export function settleDoubts(world: World, record: AppRecord): void {
+/** Takes the app's word for the mornings in doubt, and for the others' time stamps. Says if a morning changed. */
+export function settleDoubts(world: World, record: AppRecord): boolean {
   const { gap, elapsed, mornings } = world;
   const slots = slotsInDoubt(world);
   const wasSettled = (morning: Morning) =>
@@ -75,5 +75,10 @@ export function settleDoubts(world: World, record: AppRecord): void {
     throw new Violation(`Ring missed: ${own.alarmId}’s morning was cut short by an earlier change of time`);
   }
   const story = (all: readonly LiveMorning[]) => all.map(({ outcome, began }) => outcome + began).join();
-  if (story(mornings) !== story(world.mornings)) world.excuses.use('record-time-moved', gap);
+  const changed = story(mornings) !== story(world.mornings);
+  if (changed) world.excuses.use('record-time-moved', gap);
+  if (changed || mornings.some(({ endedAt }, index) => endedAt !== world.mornings[index]?.endedAt)) {
+    world.surprises.add('widget-time-moved');
+  }
+  return changed;
 }

@@ -97,12 +97,19 @@ function lacksSecondHalf(world: World, morning: LiveMorning): boolean {
 }
 
 function whyAlarmKitIsSilent(world: World, mornings: LiveMorning[]): Exception | null {
+  const { gap, elapsed } = world;
+  // Running code can't hear AlarmKit either, and may take this long to start it afresh.
+  const stillHolds = (when: Elapsed) =>
+    elapsed - when <= ALARM_KIT_RING && gap.start.elapsed - when < 25 * SECOND;
   // An alarm delivered late after a restart is still ringing when the next one fires.
-  const cutAt = Math.max(world.gap.cutAt, world.gap.bootedAt + ALARM_KIT_RING);
-  if (world.elapsed - cutAt <= ALARM_KIT_RING) return 'ios-unreported-stop';
-  const fired = world.gap.met.findLast(
-    ({ alarm, when }) => onAlarmKit(world, alarm) && world.elapsed - when <= ALARM_KIT_RING,
-  );
+  const cuts = [world.unreportedSwipeAt, gap.permittedAt, gap.bootedAt + ALARM_KIT_RING];
+  if (cuts.some(stillHolds)) return 'ios-unreported-stop';
+
+  const firings = [
+    ...gap.pending.map((morning) => ({ ...morning, when: morning.began })),
+    ...gap.met.map((met) => ({ ...met, loud: met.alarm.loud })),
+  ];
+  const fired = firings.findLast((each) => onAlarmKit(world, each) && stillHolds(each.when));
   if (makesWay(world) || (fired && firedOverAnother(world, fired, fired.when))) return 'ios-close-alarms';
   if (lacksSecondHalf(world, mornings.at(-1)!)) return 'ios-second-half';
   return followsClock(world) ? 'ios-follows-clock' : null;

@@ -164,7 +164,7 @@ function chains(
   let coveredUntil = from;
   for (let morning = queue.shift(); morning && alerts.length < room; morning = queue.shift()) {
     const { alarm, next, local, repeating: days, justShifted } = morning;
-    const repeats = days.length === WEEKDAYS.length && !justShifted;
+    const repeats = days.length === WEEKDAYS.length && !justShifted && morning.unsteady.length === 0;
     const daily = local !== null && repeats && local + MORNING_LENGTH - localNow <= DAY;
     for (let delay = REFIRE_DELAY; delay < MORNING_LENGTH && alerts.length < room; delay += REFIRE_DELAY) {
       if (next.at + delay < coveredUntil) continue;

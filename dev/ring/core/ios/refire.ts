@@ -28,6 +28,12 @@ export interface IosConditions extends Access {
   audible: boolean;
 }
 
+/** An early or late ring has just begun. The system holds nothing for such a time, so it isn't ringing. */
+function beganOffTime({ journal, seen: { now } }: RingState): boolean {
+  const entry = journal.findLast(({ kind }) => kind === 'rang');
+  return entry?.kind === 'rang' && entry.rangAt === now && Math.abs(now - entry.scheduledAt) > ARMING_LEAD;
+}
+
 export function nextRefire(state: IosState, event: RingEvent, conditions: IosConditions): Refire | null {
   const ring = currentRing(state);
   if (!ring) return state.test && { cause: 'watchdog', at: state.test.startsAt };
@@ -50,6 +56,8 @@ export function nextRefire(state: IosState, event: RingEvent, conditions: IosCon
   if (event.kind === 'refire' || event.kind === 'left') return soon;
   if (awaited)
     return awaited.cause === 'dismissal' && ring.joinedAt <= awaited.at - REFIRE_DELAY ? awaited : soon;
+
+  if (!last && beganOffTime(state)) return soon;
 
   const startedAt = Math.max(ring.joinedAt, last?.at ?? ring.joinedAt);
   const stale = alarmKit && steady - startedAt >= RESTART_AFTER;

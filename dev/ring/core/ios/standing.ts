@@ -14,6 +14,7 @@ import { type Alert, type Local, localOf, nextWeekly, type Trigger, weekdayAt } 
 export const ALARM_KIT_RING = 15 * MINUTE;
 /** How far ahead single dates stand in for a weekday that the system can't be left to repeat. */
 const DATED_SPAN = 21 * DAY;
+const WEEK = 7 * DAY;
 const LONGEST_CLOCK_SHIFT = 2 * HOUR;
 
 /** An alarm's next morning, and what the system can be trusted to repeat. */
@@ -28,6 +29,8 @@ export interface Upcoming {
   settled: LocalDate[];
   /** The clocks have just gone forward, so a repeat of a time that they left out is still to fire. */
   justShifted: boolean;
+  /** Weekdays on which daylight saving would part a repeating backup from its first ring. */
+  unsteady: Weekday[];
 }
 
 export function steadyLocal(occurrence: Occurrence, offsetAt: OffsetAt): Local | null {
@@ -41,6 +44,17 @@ function datesSpentAfter(alarm: SystemAlarm, next: Occurrence, spent: readonly s
   return spent
     .filter((id) => id > nextId && id.startsWith(prefix) && id.endsWith(suffix))
     .map((id) => id.slice(prefix.length, -suffix.length));
+}
+
+/** Those of a week's mornings during which daylight saving starts or ends. */
+function unsteadyDates(alarm: SystemAlarm, next: Occurrence, offsetAt: OffsetAt): LocalDate[] {
+  const dates: LocalDate[] = [];
+  if (offsetAt(next.at - DAY) === offsetAt(next.at + WEEK)) return dates;
+  for (const occurrence of occurrencesAfter(alarm, next.at - 1, offsetAt)) {
+    if (localOf(occurrence) - localOf(next) >= WEEK) break;
+    if (steadyLocal(occurrence, offsetAt) === null) dates.push(occurrence.date);
+  }
+  return dates;
 }
 
 export function upcomingOf(
@@ -62,6 +76,7 @@ export function upcomingOf(
     local,
     repeating: WEEKDAYS.filter((day) => days.includes(day) && !excepted.includes(day)),
     settled,
+    unsteady: unsteadyDates(alarm, next, offsetAt).map(weekdayOf),
     justShifted: offsetAt(seen.now - LONGEST_CLOCK_SHIFT) < offsetAt(seen.now),
   };
 }
@@ -127,6 +142,7 @@ export function secondHalves(morning: Upcoming, loud: readonly Upcoming[], local
   if (isSingle && start - localNow < DAY && isAlone(first)) triggers.push({ kind: 'once', local: start });
 
   const days = repeating
+    .filter((day) => !morning.unsteady.includes(day))
     .map((day) => nextWeekly(first % DAY, [day], localNow - LONGEST_CLOCK_SHIFT - ALARM_KIT_RING))
     // Not for a morning that has begun, since it may be won already.
     .filter((begins) => begins >= first && isAlone(begins))
