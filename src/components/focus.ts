@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, type HostInstance, Platform } from 'react-native';
+import { AccessibilityInfo, type HostInstance, Platform, type View } from 'react-native';
 
 // On a phone, `focus()` is for text inputs and leaves the screen reader where it was.
 const moveFocus = Platform.select<(view: HostInstance) => void>({
@@ -18,7 +18,7 @@ export function notePress(control: ControlRef): void {
 
 /** Gives a view the focus as it appears. The system does that only for the navigator's screens. */
 export function useFirstFocus() {
-  const view = useRef<HostInstance>(null);
+  const view = useRef<View>(null);
   useEffect(() => {
     if (view.current) moveFocus(view.current);
   }, []);
