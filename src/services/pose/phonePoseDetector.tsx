@@ -6,10 +6,10 @@ type CameraView = ComponentType<PoseCameraProps>;
 
 /** The camera libraries set up native objects as they are imported, which launch must not wait for. */
 async function loadCamera(): Promise<CameraView> {
-  const { loadModels, PoseCamera } = await import('./phone/PoseCamera');
-  const models = await loadModels();
+  const { loadPipeline, PoseCamera } = await import('./phone/PoseCamera');
+  const pipeline = await loadPipeline();
   return function LoadedCamera(props) {
-    return <PoseCamera {...props} models={models} />;
+    return <PoseCamera {...props} {...pipeline} />;
   };
 }
 

@@ -1,60 +1,62 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import {
-  Camera,
-  type CameraOrientation,
-  CommonResolutions,
-  useFrameOutput,
-  useOrientation,
-} from 'react-native-vision-camera';
+import { Camera, type CameraOrientation, useOrientation } from 'react-native-vision-camera';
 
 import { phoneLifecycle } from '../../lifecycle/phoneLifecycle';
 import { loadPoseModels } from '../loadPoseModels';
 import type { PoseCameraProps, QuarterTurns } from '../PoseDetector';
 import { createFrameProcessor, type PhoneModels } from './frameProcessor';
+import { createFrameStream, type FrameStream } from './frameStream';
 import { loadPhoneModel } from './loadPhoneModel';
 
 /** VisionCamera calls a phone that is turned clockwise `right` on iOS and `left` on Android. */
 const TURNS: Record<CameraOrientation, QuarterTurns> =
   Platform.OS === 'ios' ? { up: 0, left: 1, down: 2, right: 3 } : { up: 0, right: 1, down: 2, left: 3 };
 
-const ignore = () => {};
-
-export const loadModels = (): Promise<PhoneModels> => loadPoseModels(loadPhoneModel);
-
-interface PoseCameraViewProps extends PoseCameraProps {
+interface Pipeline {
   models: PhoneModels;
+  frames: FrameStream;
 }
 
-export function PoseCamera({ models, onSighting, onFailure }: PoseCameraViewProps) {
+export const loadPipeline = async (): Promise<Pipeline> => ({
+  models: await loadPoseModels(loadPhoneModel),
+  frames: createFrameStream(),
+});
+
+interface PoseCameraViewProps extends PoseCameraProps, Pipeline {}
+
+export function PoseCamera({ models, frames, onSighting, onFailure }: PoseCameraViewProps) {
   const foreground = useSyncExternalStore(phoneLifecycle.onForegroundChange, phoneLifecycle.isForeground);
-  const turns = TURNS[useOrientation('device') ?? 'up'];
-  const onFrame = useMemo(
-    () => createFrameProcessor(models, (sighting) => onSighting(sighting, turns), onFailure),
-    [models, turns, onSighting, onFailure],
-  );
-  // The system's camera converts and turns these small frames, so no GPU resizer is needed, nor its Vulkan.
-  const frames = useFrameOutput({
-    targetResolution: CommonResolutions.VGA_4_3,
-    pixelFormat: 'rgb',
-    enablePhysicalBufferRotation: true,
-    dropFramesWhileBusy: true,
-    onFrameDropped: ignore,
-    onFrame,
-  });
+  const orientation = useOrientation('device') ?? 'up';
+
+  // VisionCamera reports errors after unmounting too. Going through state keeps them from ending the next mission.
+  const [failed, fail] = useReducer(() => true, false);
+  useEffect(() => {
+    if (failed) onFailure();
+  }, [failed, onFailure]);
+
+  useEffect(() => {
+    const onFrame = createFrameProcessor(
+      models,
+      (sighting) => onSighting(sighting, TURNS[orientation]),
+      fail,
+    );
+    return frames.listen(orientation, onFrame);
+  }, [models, frames, orientation, onSighting]);
 
   return (
     <Camera
       style={StyleSheet.absoluteFill}
       device="front"
       isActive={foreground}
-      outputs={[frames]}
+      outputs={[frames.output]}
       // Otherwise the preview picks the format, and the frames come as large as the screen.
-      constraints={[{ resolutionBias: frames }]}
-      orientationSource="device"
+      constraints={[{ resolutionBias: frames.output }]}
+      // Its own listener samples the sensor apart from ours, so the frames and the skeleton could disagree.
+      orientationSource="custom"
       mirrorMode="on"
       resizeMode="contain"
-      onError={onFailure}
+      onError={fail}
     />
   );
 }
