@@ -21,6 +21,9 @@ void AccessibilityInfo.isReduceMotionEnabled().then(setReduceMotion);
 AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader);
 AccessibilityInfo.addEventListener('reduceMotionChanged', setReduceMotion);
 
+const AWAKE_TAG = 'mission';
+let awakeHolds = 0;
+
 export const phoneDevice: Device = {
   platform,
   appVersion: Constants.expoConfig?.version ?? '',
@@ -51,9 +54,13 @@ export const phoneDevice: Device = {
   },
 
   keepAwake() {
-    const tag = randomUUID();
-    const activated = activateKeepAwakeAsync(tag);
-    return () => void activated.then(() => deactivateKeepAwake(tag));
+    awakeHolds += 1;
+    // Android can't drop a tag once its activity has gone, and while it has one it keeps no new window awake.
+    void Promise.allSettled([deactivateKeepAwake(AWAKE_TAG), activateKeepAwakeAsync(AWAKE_TAG)]);
+    return () => {
+      awakeHolds -= 1;
+      if (awakeHolds === 0) void Promise.allSettled([deactivateKeepAwake(AWAKE_TAG)]);
+    };
   },
 
   brighten() {
