@@ -1,7 +1,7 @@
 import { DAY_MARKS } from '@/components/WeekStrip';
 import type { MarkedDay } from '@/domain/streaks/week';
 import type { MonthKey } from '@/domain/time/calendar';
-import { type Locale } from '@/domain/time/words';
+import { formatDate, type Locale } from '@/domain/time/words';
 
 /** "4 min 12 s". */
 export function formatSeconds(seconds: number): string {
@@ -16,10 +16,8 @@ export const formatPercent = (percent: number | null): string => (percent === nu
 export const formatCount = (count: number): string => count.toLocaleString('en');
 
 /** "Jan". */
-export const nameMonth = (month: MonthKey, { tag }: Locale): string =>
-  new Intl.DateTimeFormat(tag, { month: 'short', timeZone: 'UTC', calendar: 'gregory' }).format(
-    Date.parse(`${month}-01`),
-  );
+export const nameMonth = (month: MonthKey, locale: Locale): string =>
+  formatDate(`${month}-01`, 'monthShort', locale);
 
 /** "Won", "Rest day". */
 export const nameMark = (mark: MarkedDay['mark']): string =>

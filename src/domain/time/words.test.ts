@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatCountdown, formatDay, formatStopwatch, formatTime } from './words';
+import { formatCountdown, formatDate, formatDay, formatStopwatch, formatTime } from './words';
 
 const US = { tag: 'en-US', hour12: true, firstWeekday: 0 };
 const until7 = (time) => Date.parse('2027-01-11T07:00Z') - Date.parse(`2027-01-${time}Z`);
@@ -52,4 +52,17 @@ test('a weekday alone is used only while it can’t be mistaken', () => {
 
 test('time left never runs negative', () => {
   expect([1_721_000, 400, -5000].map(formatStopwatch)).toEqual(['28:41', '0:01', '0:00']);
+});
+
+test('dates are Gregorian in every language, even where the calendar option is ignored, as on iOS', () => {
+  const monthIn = (tag) => formatDate('2027-01-11', 'month', { ...US, tag });
+  expect(monthIn('th-TH-u-fw-mon')).toContain('2027');
+
+  const { DateTimeFormat } = Intl;
+  const onIos = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((tag, options) => new DateTimeFormat(tag, { ...options, calendar: undefined }));
+  const thai = monthIn('th-TH');
+  onIos.mockRestore();
+  expect(thai).toContain('2027');
 });

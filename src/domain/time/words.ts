@@ -38,16 +38,20 @@ const DATE_STYLES = {
   withYear: { year: 'numeric', month: 'short', day: 'numeric' },
   /** January 2027 */
   month: { year: 'numeric', month: 'long' },
+  monthShort: { month: 'short' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+// Hermes on iOS ignores the `calendar` option, so Persian or Thai dates would come in their own months or years.
+const gregorian = (tag: string) => (tag.includes('-u-') ? tag : `${tag}-u-ca-gregory`);
+
 // `Intl` is slow, above all at building a formatter.
 const formatter = remembered((tag: string) =>
   remembered((style: DateStyle) => {
-    const intl = new Intl.DateTimeFormat(tag, {
+    const intl = new Intl.DateTimeFormat(gregorian(tag), {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
       calendar: 'gregory',
