@@ -22,7 +22,7 @@ const SCENES = [
   inOrder(startMission, call('doReps', 13)),
   // With motion, for the confetti.
   inOrder(call('setDevice', { reduceMotion: false }), call('doReps', 7), ({ page }) =>
-    page.waitForTimeout(2600),
+    page.waitForTimeout(2000),
   ),
 ];
 
