@@ -341,6 +341,15 @@ describe('the plan for iOS', () => {
     expect(until(at('06:41')).longestSilence).toBe(2 * SECOND);
   });
 
+  test('on Silent, takes over 15 minutes after an early ring’s own set time', async () => {
+    const { ring, until, world } = await bedtime('ios', [{ smartWakeMinutes: 30 }], { silent: true });
+    world.sleep = [{ end: new Date(at('06:55')).toISOString(), stage: 'awake' }];
+    until(at('06:56'));
+    ring.setApp('closed');
+    until(at('07:15'));
+    expect(until(at('07:25')).longestSilence).toBe(0);
+  });
+
   test('keeps no hold across a restart, whatever the clock says', async () => {
     const { ring, until, change, open } = await bedtime('ios');
     until(at('07:01'));

@@ -38,11 +38,10 @@ function printFailure({ seed, weeks, platform, failure }: Biography) {
 async function main() {
   const options = readOptions(200);
   const lives = await simulate({ ...options, mostFailures: FAILURES_TOLD, onLived: printFailure });
-  if (process.exitCode) return;
-
   printTable(lives, 'deeds');
   printTable(lives, 'exceptions', EXCEPTIONS);
   printTable(lives, 'totals');
+  if (process.exitCode) return;
   const { user, system } = process.cpuUsage();
   const took = `${process.uptime().toFixed(0)} s (${((user + system) / 1e6).toFixed(0)} s of processor time)`;
   console.log(

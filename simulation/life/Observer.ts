@@ -63,6 +63,16 @@ export function recordOf({ store, clock }: FakePhone): AppRecord {
   };
 }
 
+/** The same, with the closed months read back from the disk. */
+export function wholeRecordOf(phone: FakePhone): AppRecord {
+  const record = recordOf(phone);
+  const closed = phone
+    .inspect()
+    .mornings.map(asMorning)
+    .filter(({ reading }) => reading < record.since);
+  return { ...record, mornings: [...closed, ...record.mornings], since: -Infinity };
+}
+
 /** Runs `work` again only when one of its inputs is another. */
 function remembering<Inputs extends unknown[], Result>(work: (...inputs: Inputs) => Result) {
   let last: { inputs: Inputs; result: Result } | undefined;
@@ -101,7 +111,7 @@ export class Observer {
       sleep: undefined,
     });
     await copy.openApp();
-    return recordOf(copy);
+    return wholeRecordOf(copy);
   }
 
   look(atScreen: boolean): Observation {

@@ -115,6 +115,16 @@ function whyAlarmKitIsSilent(world: World, mornings: LiveMorning[]): Exception |
   return followsClock(world) ? 'ios-follows-clock' : null;
 }
 
+/** A restart has just delivered what it missed of a morning. */
+function deliversLate(world: World): boolean {
+  const sinceBoot = world.elapsed - world.gap.bootedAt;
+  const ringsFor = world.handset.alarmKit ? ALARM_KIT_RING : NOTIFICATION_SOUND;
+  return (
+    sinceBoot < ringsFor &&
+    lately(world, MORNING + sinceBoot).some(({ began }) => began <= world.gap.bootedAt)
+  );
+}
+
 /** Silence needs a reason for AlarmKit and another for the notifications. */
 export function whyIosIsSilent(world: World, onTheDot: boolean): Exception | null {
   const { gap, pending, handset } = world;
@@ -128,6 +138,7 @@ export function whyIosIsSilent(world: World, onTheDot: boolean): Exception | nul
   if (pending.some((morning) => isLeftInOldZone(world, morning, morning))) return 'ios-fixed-date';
 
   const mute = world.silent || !handset.notifications;
+  if (alarmKitAlone && deliversLate(world)) return 'ios-late-delivery';
   if (alarmKitAlone) return followsClock(world) ? 'ios-follows-clock' : null;
   if (!mute && gap.ringingFor < promisedByNotifications(world)) return null;
   if (onTheDot && gap.met.length <= MOST_FIRST_RINGS && lead(world, pending[0]!) < DATED_SPAN) return null;
@@ -159,10 +170,7 @@ export function whyIosSounds(world: World): Exception | null {
   const next = world.coming.find(({ alarm }) => onAlarmKit(world, alarm));
   if (refired && next && next.at - now + sinceDeadline < ALARM_KIT_RING) return 'ios-overrun';
 
-  const sinceBoot = elapsed - gap.bootedAt;
-  const ringsFor = world.handset.alarmKit ? ALARM_KIT_RING : NOTIFICATION_SOUND;
-  if (sinceBoot < ringsFor && lately(world, MORNING + sinceBoot).length > 0) return 'ios-late-delivery';
-
+  if (deliversLate(world)) return 'ios-late-delivery';
   if (followsClock(world)) return 'ios-follows-clock';
   const inOldZone = setTimesIn(now - MORNING, now, { alarms: world.alarms, zone: gap.start.zone });
   return inOldZone.some((setTime) => isLeftInOldZone(world, setTime, setTime.alarm))

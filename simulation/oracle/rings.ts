@@ -68,7 +68,9 @@ export function moveTime(world: World, now: Clock, zone: Zone): void {
     ({ endedAt }) =>
       first < last && (endedAt === null || (endedAt <= last && endedAt + OUTCOME_SHOWN > first)),
   );
-  if (crossesRing || crossesMorning) world.surprises.add('widget-time-moved');
+  // Only a clock that was set back across an outcome puts it ahead, where a zone can move a ring across it.
+  const outcomeAhead = zone !== old.zone && world.mornings.some(({ endedAt }) => (endedAt ?? now) > now);
+  if (crossesRing || crossesMorning || outcomeAhead) world.surprises.add('widget-time-moved');
 
   for (const setTime of near) {
     const jumped = setTime.at <= now && old.zone.clock(setTime.reading) > old.now;

@@ -72,7 +72,9 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
   let tickInMs = nextTickIn(state);
   if (ring && refire) {
     const alarmKit = usesAlarmKit(ring.throughSilent, access);
-    if (alarmKit) alarms.push(...refireAlarms(state, ring, refire, loud[0]?.next.at ?? null));
+    const ownSetTime = upcoming.find((morning) => onAlarmKit(morning) && addsNothing(state, morning))?.next
+      .at;
+    if (alarmKit) alarms.push(...refireAlarms(state, ring, refire, loud[0]?.next.at ?? null, ownSetTime));
     notifications.push(...refireNotifications(state, ring, refire, alarmKit));
     if (alarmKit && tickInMs !== null)
       tickInMs = Math.min(tickInMs, refire.at + RESTART_AFTER - state.steady);
@@ -115,16 +117,26 @@ const alertAt = (role: Alert['role'], { alarm }: Ring, at: Instant): Alert => ({
   trigger: { kind: 'instant', at },
 });
 
-/** The first stays listed once it is due, so that the shell doesn't cancel an alarm that is only late. */
-function refireAlarms(state: RingState, ring: Ring, refire: Refire, nextSetTime: Instant | null): Alert[] {
+/**
+ * The first stays listed once it is due, so that the shell doesn't cancel an alarm that is only late. An early ring's
+ * own set time still fires, so it serves as a re-fire, and nothing may fire over it.
+ */
+function refireAlarms(
+  state: RingState,
+  ring: Ring,
+  refire: Refire,
+  nextSetTime: Instant | null,
+  ownSetTime?: Instant,
+): Alert[] {
   const start = instantOf(state, refire.at);
   const end = instantOf(state, ring.endsAt);
   if (start >= end) return [];
   const clearUntil = nextSetTime ?? Infinity;
   // On the deadline's 30-second grid, so that it needn't move each time the watchdog does.
-  const takeover = end - Math.floor((end - start - ALARM_KIT_RING) / REFIRE_DELAY) * REFIRE_DELAY;
+  const takeover =
+    end - Math.floor((end - (ownSetTime ?? start) - ALARM_KIT_RING) / REFIRE_DELAY) * REFIRE_DELAY;
   const alerts: Alert[] = [];
-  if (start < clearUntil) alerts.push(alertAt('refire', ring, start));
+  if (start < Math.min(clearUntil, ownSetTime ?? Infinity)) alerts.push(alertAt('refire', ring, start));
   if (takeover < end && takeover + ALARM_KIT_RING <= clearUntil)
     alerts.push(alertAt('refire', ring, takeover));
   if (end + ALARM_KIT_RING <= clearUntil) alerts.push(alertAt('close', ring, end));
