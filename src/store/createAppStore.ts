@@ -24,6 +24,7 @@ export function createAppStore(services: StoreServices) {
   const state = createStore<AppState>(() => initialState(device.settings(), lifecycle.isForeground()));
   let queue: Promise<unknown> = Promise.resolve();
   let cancelTimer: (() => void) | null = null;
+  let stopped = false;
 
   const context: Context = {
     services,
@@ -35,23 +36,27 @@ export function createAppStore(services: StoreServices) {
       if (changed.length > 0) state.setState(Object.fromEntries(changed));
     },
     inTurn(task) {
+      // Android can start another store in the same process, whose work this one's stale state would undo.
+      if (stopped) return new Promise<never>(() => {});
       const result = queue.then(task);
       queue = result.catch(() => {});
       return result;
     },
     reconcileAfter(ms) {
       cancelTimer?.();
-      cancelTimer = ms === null ? null : clock.after(ms, refresh);
+      cancelTimer = ms === null || stopped ? null : clock.after(ms, refresh);
     },
     shelf: new Shelf(storage, null, String, () => {}),
+    hasBackups: false,
     tested: null,
+    testEnded: false,
   };
 
   async function refresh(): Promise<void> {
     const reconciled = context.inTurn(async () => {
       // Reading again would drop the progress of a mission that could not be stored.
       const { ready, unread, run, saveFailed } = context.get();
-      if (!ready || (unread === 'failed' && !run && !saveFailed)) await load(context);
+      if (!ready || (unread === 'failed' && !run && !saveFailed)) await load(context, context.get());
       context.set({ device: device.settings() });
       await reconcile(context);
     });
@@ -89,6 +94,7 @@ export function createAppStore(services: StoreServices) {
       for (let last; last !== queue;) await (last = queue);
     },
     stop(): void {
+      stopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       context.reconcileAfter(null);
     },

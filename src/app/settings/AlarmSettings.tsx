@@ -28,7 +28,7 @@ export function AlarmSettings() {
               ? `It rings within ${DELAY}. Lock your phone to hear it as you will in the morning.`
               : `Rings in ${DELAY}, and doesn’t count`
           }
-          onPress={() => attempt(testing ? leaveRehearsal : () => testAlarm())}
+          onPress={() => attempt(testing ? leaveRehearsal : testAlarm)}
         />
         <Row
           icon="timer"

@@ -1,3 +1,4 @@
+import type { MissCause } from '@/domain/notice';
 import type { LocalDate, Weekday } from '@/domain/time/calendar';
 import type { Instant, LocalTime } from '@/domain/time/wallClock';
 
@@ -38,7 +39,7 @@ export type JournalEvent =
   | { kind: 'dismissed'; morningId: string; at: Instant }
   /** From `recordResult`, or `lost` at the deadline. `elapsedMs` is monotonic time since the first ring. */
   | { kind: 'settled'; morningId: string; result: RingResult; at: Instant; elapsedMs: number }
-  | ({ kind: 'couldNotRing'; cause: 'permission' | 'phoneOff' | 'clockChange' | 'stopped' } & SetTime);
+  | ({ kind: 'couldNotRing'; cause: MissCause } & SetTime);
 
 export type JournalEntry = JournalEvent & { sequence: number };
 

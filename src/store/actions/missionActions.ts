@@ -9,6 +9,7 @@ import { flush } from '../persistence/save';
 import { change, publishWidgets } from '../reconcile/reconcile';
 import { todayOn } from '../selectors';
 import { endMornings } from './endMornings';
+import { endTest } from './rehearsalActions';
 
 export function missionActions(context: Context) {
   const { get, set, services } = context;
@@ -50,7 +51,7 @@ export function missionActions(context: Context) {
         if (!run || run.purpose !== finished?.purpose || run.morningIds[0] !== finished.morningIds[0]) return;
         if (run.purpose === 'morning') return endMornings(context, pending(), 'won');
         set({ rehearsalFinished: true });
-        if (run.purpose === 'test') await scheduler.stopTest();
+        if (run.purpose === 'test') await endTest(context);
       });
     },
 

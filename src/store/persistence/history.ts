@@ -1,7 +1,7 @@
 import * as z from 'zod/v3';
 
 import { type Morning, morningSchema } from '@/domain/mornings/morning';
-import { type MonthKey, monthOf } from '@/domain/time/calendar';
+import { type LocalDate, type MonthKey, monthOf } from '@/domain/time/calendar';
 
 import type { Shelf } from './Shelf';
 
@@ -14,6 +14,9 @@ export const storedMonths = (shelf: Shelf): MonthKey[] =>
     .filter((key) => key.startsWith(PREFIX))
     .map((key) => key.slice(PREFIX.length))
     .sort();
+
+export const canStoreMorningOn = (shelf: Shelf, date: LocalDate): boolean =>
+  shelf.canWrite(PREFIX + monthOf(date));
 
 async function readMonth(shelf: Shelf, month: MonthKey): Promise<Morning[]> {
   const key = PREFIX + month;

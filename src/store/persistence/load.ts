@@ -1,11 +1,13 @@
 import type * as z from 'zod/v3';
 
+import type { Morning } from '@/domain/mornings/morning';
 import { withNotice } from '@/domain/notice';
+import { monthOf } from '@/domain/time/calendar';
 import type { StoreServices } from '@/services/Services';
 
 import type { Context } from '../Context';
 import { ERASING, finishErase } from './erase';
-import { readMonths, storedMonths } from './history';
+import { canStoreMorningOn, readMonths, storedMonths } from './history';
 import { FRESH_RECORDS, RECORD_KEYS, RECORD_SCHEMAS, type Records } from './records';
 import { Shelf } from './Shelf';
 
@@ -16,8 +18,16 @@ async function listKeys(services: StoreServices): Promise<Set<string>> {
   return listKeys(services);
 }
 
-/** Replaces the stored part of the state with what storage holds. It reads none of the old months. */
-export async function load(context: Context): Promise<void> {
+type Stored = Records & { mornings: Morning[] };
+
+/**
+ * Replaces the stored part of the state with what storage holds, and takes from `known` whatever can't be read.
+ * It reads none of the old months.
+ */
+export async function load(
+  context: Context,
+  known: Stored = { ...FRESH_RECORDS, mornings: [] },
+): Promise<void> {
   const { services, get, set } = context;
   const keys = await listKeys(services).catch(() => null);
 
@@ -30,15 +40,20 @@ export async function load(context: Context): Promise<void> {
 
   const records = Object.fromEntries(
     await Promise.all(
-      RECORD_KEYS.map(async (key) => [
-        key,
-        await shelf.read(key, RECORD_SCHEMAS[key] as z.ZodType, FRESH_RECORDS[key]),
-      ]),
+      RECORD_KEYS.map(async (key) => {
+        const value = await shelf.read(key, RECORD_SCHEMAS[key] as z.ZodType, FRESH_RECORDS[key]);
+        return [key, shelf.unread.has(key) ? known[key] : value];
+      }),
     ),
   ) as Records;
-  const mornings = await readMonths(shelf, (month) => month >= records.earlier.before);
+  const { before } = records.earlier;
+  const mornings = [
+    ...(await readMonths(shelf, (month) => month >= before)),
+    ...known.mornings.filter(({ date }) => monthOf(date) >= before && !canStoreMorningOn(shelf, date)),
+  ];
 
   context.shelf = shelf;
+  context.hasBackups = false;
   set({
     ...records,
     mornings,

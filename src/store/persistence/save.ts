@@ -16,15 +16,17 @@ export const commitPreferences = (context: Context, change: Partial<Records['pre
  * For what has happened whether or not it can be stored. Never rejects: a failure is shown, and the next
  * reconcile tries again. Resolves with whether every morning is now safely stored.
  */
-export async function flush({ shelf, get, set }: Context): Promise<boolean> {
+export async function flush({ shelf, hasBackups, get, set }: Context): Promise<boolean> {
   const state = get();
   const records: Records = { ...state, run: state.run?.purpose === 'morning' ? state.run : null };
   const months = byMonthKey(state.mornings);
+  // Once damaged alarms are written over they are no longer in doubt, and the missing ones would be cancelled.
+  const keys = RECORD_KEYS.filter((key) => key !== 'alarms' || hasBackups || !shelf.damaged.has(key));
   // A skip is charged before its morning is marked, and a result is stored before its mission is forgotten.
   const entries: [string, unknown][] = [
     ['skips', records.skips],
     ...months,
-    ...RECORD_KEYS.map((key): [string, unknown] => [key, records[key]]),
+    ...keys.map((key): [string, unknown] => [key, records[key]]),
   ];
 
   let saveFailed = false;

@@ -12,7 +12,7 @@ import type { JournalEvent, RingReport } from '@/services/scheduler/AlarmSchedul
 
 import type { Context } from '../Context';
 import type { AppState } from '../state';
-import { readableEvents } from './journal';
+import { forgottenRings, readableEvents } from './journal';
 import { reopenMonthsFor } from './recentMonths';
 import { showMornings } from './showMornings';
 import { withBackups } from './systemAlarms';
@@ -23,7 +23,11 @@ export const RETRY_DELAY = 10 * SECOND;
 export async function catchUp(context: Context): Promise<RingReport | null> {
   const { clock, scheduler } = context.services;
   const report = await scheduler.report().catch(() => null);
-  const events = readableEvents(report?.journal ?? []);
+  const journal = readableEvents(report?.journal ?? []);
+  const events = [
+    ...forgottenRings(report?.pending ?? [], context.get().mornings, journal, clock),
+    ...journal,
+  ];
   await reopenMonthsFor(
     context,
     events.flatMap((event) => (event.kind === 'rang' ? event.date : [])),
@@ -33,6 +37,7 @@ export async function catchUp(context: Context): Promise<RingReport | null> {
   const now = clock.now();
   const inDoubt = context.shelf.isInDoubt('alarms');
   const alarms = inDoubt ? withBackups(state.alarms, report?.armed ?? []) : state.alarms;
+  if (report) context.hasBackups = true;
   const { deadlines, ...current } = loseOverdue(context, replay(context, events, alarms), report);
 
   const missed = events.filter((event) => event.kind === 'couldNotRing');
@@ -42,9 +47,9 @@ export async function catchUp(context: Context): Promise<RingReport | null> {
   let { notices } = state;
   for (const { kind, date, time, cause } of missed)
     notices = withNotice(notices, { kind, date, time, cause });
-  if (events.length < (report?.journal.length ?? 0)) notices = withNotice(notices, { kind: 'dataSetAside' });
+  if (journal.length < (report?.journal.length ?? 0)) notices = withNotice(notices, { kind: 'dataSetAside' });
 
-  const test = report?.test ?? state.test;
+  const test = context.testEnded ? 'none' : (report?.test ?? state.test);
   context.set({
     ...showMornings(state, { ...current, run: withTestRing(context, current.run, test) }, now),
     // Without a report, a one-off's ring may still be waiting in the journal.

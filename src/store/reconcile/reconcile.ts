@@ -7,6 +7,7 @@ import type { Context } from '../Context';
 import { flush } from '../persistence/save';
 import { situationOf } from '../selectors';
 import { catchUp, RETRY_DELAY } from './catchUp';
+import { holdsUnstoredResult } from './journal';
 import { closeOldMonths } from './recentMonths';
 import { armAlarms } from './systemAlarms';
 
@@ -34,7 +35,8 @@ export async function reconcile(context: Context): Promise<void> {
   if (report) {
     const last = report.journal.at(-1);
     steps.push(await succeeds(stopSettledRings(context, report)));
-    if (last && stored) steps.push(await succeeds(services.scheduler.acknowledge(last.sequence)));
+    if (last && stored && !holdsUnstoredResult(report.journal, context.shelf))
+      steps.push(await succeeds(services.scheduler.acknowledge(last.sequence)));
     steps.push(await armAlarms(context, report.armed, mayCancel));
   } else {
     set({ unarmedIds: get().alarms.flatMap(({ id, enabled }) => (enabled ? id : [])) });
@@ -70,12 +72,16 @@ async function setLocks({ get, services: { appLock, clock } }: Context): Promise
   await appLock.setLocks(bedtimeLocks(situationOf(get(), clock), get().preferences.appSelectionToken));
 }
 
-/** Silences whatever still rings for a morning that has its result, or that never was one. */
-async function stopSettledRings({ get, services }: Context, { pending }: RingReport): Promise<void> {
+/** Silences whatever still rings for a morning that has its result or never was one, and a test that is over. */
+async function stopSettledRings(
+  { get, services, testEnded }: Context,
+  { pending, test }: RingReport,
+): Promise<void> {
   for (const { morningId } of pending) {
     const outcome = get().mornings.find(({ id }) => id === morningId)?.outcome ?? 'lost';
     if (outcome !== 'pending') await services.scheduler.recordResult(morningId, outcome);
   }
+  if (testEnded && test !== 'none') await services.scheduler.stopTest();
 }
 
 function dropRevokedLocks({ get, set }: Context): void {

@@ -18,7 +18,7 @@ export function showMornings(state: AppState, { mornings, run }: Mornings, now: 
   return {
     mornings,
     run,
-    rehearsalFinished: state.rehearsalFinished && !ringing,
+    rehearsalFinished: state.rehearsalFinished && run?.purpose === state.run?.purpose,
     achievements: [...achievements, ...unlocked],
     verdict: ringing ? null : (fresh ?? state.verdict),
     unseenVerdict: foreground && !ringing ? null : (fresh ?? state.unseenVerdict),
