@@ -1,5 +1,5 @@
 import { addDaily, control, isSounding, outcomes, ring, see, startMission, tap } from './harness/steps';
-import { at, onBothPlatforms, page, phone, withDevPhone } from './harness/underTest';
+import { at, onBothPlatforms, page, phone, withDevPhone, ZONE } from './harness/underTest';
 
 withDevPhone({ viewport: { width: 1280, height: 800 } });
 
@@ -112,4 +112,28 @@ onBothPlatforms((platform) => {
     await phone.advanceTo(at('07:00'));
     expect(await isSounding()).toBe(true);
   });
+});
+
+test('a dropped file reaches the camera in a window too narrow for the panel', async () => {
+  const drop = async (name: string, type: string, text: string) => {
+    const dataTransfer = await page.evaluateHandle(
+      (file) => {
+        const transfer = new DataTransfer();
+        transfer.items.add(new File([file.text], file.name, { type: file.type }));
+        return transfer;
+      },
+      { name, type, text },
+    );
+    await page.dispatchEvent('#app', 'drop', { dataTransfer });
+  };
+  await page.setViewportSize({ width: 390, height: 844 });
+  await phone.reset({ now: at('06:00'), zone: ZONE });
+  await phone.buy('lifetime');
+  await ring({ missionType: 'sky' });
+  await startMission();
+
+  await drop('notes.txt', 'text/plain', 'Get up');
+  await see('notes.txt is neither a video nor a photo.');
+  await drop('sky.svg', 'image/svg+xml', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  await page.locator('#app img[src^="blob:"]').waitFor();
 });

@@ -4,6 +4,7 @@ import './system.css';
 import type { BrowserProps } from '../browser/Desk';
 import { DynamicIsland } from '../widgets/DynamicIsland';
 import { AlarmAlert } from './AlarmAlert';
+import { FileDrop } from './FileDrop';
 import { HomeScreen } from './HomeScreen';
 import { LockScreen } from './LockScreen';
 import { OtherApp } from './OtherApp';
@@ -31,6 +32,7 @@ export function SystemScreens({ browser, framed }: SystemScreensProps) {
             {inOtherTab ? 'Use it here' : 'Turn it on'}
           </button>
         </section>
+        <FileDrop browser={browser} />
       </div>
     );
   }
@@ -59,6 +61,7 @@ export function SystemScreens({ browser, framed }: SystemScreensProps) {
         </p>
       )}
       <Sheets browser={browser} />
+      <FileDrop browser={browser} />
     </div>
   );
 }

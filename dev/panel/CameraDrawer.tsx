@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import type { BrowserProps } from '../browser/Desk';
 import { CAMERA_CHOICES, type CameraSource } from '../camera/DevCamera';
@@ -28,19 +28,6 @@ export function CameraDrawer({ browser }: BrowserProps) {
       ? attempt(() => window.phone.doReps(count))
       : setProblem('Open a push-up or squat mission with the acted camera first.');
   const film = (file?: File) => file && attempt(() => camera.drop(file));
-  const onDrag = useEffectEvent((event: DragEvent) => {
-    event.preventDefault();
-    if (event.type === 'drop') void film(event.dataTransfer?.files[0]);
-  });
-
-  // Anywhere on the page, since a file that misses the zone would otherwise replace the page.
-  useEffect(() => {
-    const listening = new AbortController();
-    for (const type of ['dragover', 'drop'] as const) {
-      addEventListener(type, (event) => onDrag(event), { signal: listening.signal });
-    }
-    return () => listening.abort();
-  }, []);
 
   const name = 'name' in source ? source.name : CAMERA_CHOICES[source.kind];
   return (
