@@ -26,7 +26,7 @@ export interface SavedAppLock {
 
 const ALL_APPS = DISTRACTING_APPS.map(({ id }) => id);
 
-export const selectionToken = (apps: readonly DistractingAppId[]): string | null => apps.join(',') || null;
+const selectionToken = (apps: readonly DistractingAppId[]): string | null => apps.join(',') || null;
 
 const appsIn = (token: string | null) => ALL_APPS.filter((id) => token?.split(',').includes(id));
 

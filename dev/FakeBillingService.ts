@@ -5,12 +5,14 @@ import type { BillingService, Product, PurchaseResult } from '@/services/billing
 import { planOf, PRODUCT_IDS } from '@/services/billing/productIds';
 import type { Clock } from '@/services/clock/Clock';
 
+import { Signal } from './system/Signal';
+
 export const STORE_MODES = ['succeed', 'cancel', 'fail', 'pending', 'slow', 'offline'] as const;
 export type StoreMode = (typeof STORE_MODES)[number];
 
 export const SLOW_STORE_DELAY = 2 * SECOND;
 
-export const FAKE_PRODUCTS: readonly Product[] = [
+const FAKE_PRODUCTS: readonly Product[] = [
   { id: PRODUCT_IDS.monthly, plan: 'monthly', displayPrice: '$4.99', price: 4.99, periodMonths: 1 },
   { id: PRODUCT_IDS.yearly, plan: 'yearly', displayPrice: '$29.99', price: 29.99, periodMonths: 12 },
   { id: PRODUCT_IDS.lifetime, plan: 'lifetime', displayPrice: '$69.99', price: 69.99, periodMonths: null },
@@ -43,7 +45,7 @@ export class FakeBillingService implements BillingService {
   onManage: (productId: string) => void = () => {};
 
   private readonly clock: Clock;
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
   private orders: Order[];
 
   constructor(clock: Clock, saved: SavedBilling = { mode: 'succeed', orders: [], pendingPlan: null }) {
@@ -87,10 +89,7 @@ export class FakeBillingService implements BillingService {
     return standing.some(({ finished }) => !finished);
   }
 
-  subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  }
+  subscribe = this.changed.subscribe;
 
   async manageSubscription(productId: string): Promise<void> {
     this.onManage(productId);
@@ -119,10 +118,6 @@ export class FakeBillingService implements BillingService {
     this.place(this.pendingPlan, false);
     this.pendingPlan = null;
     this.hint();
-  }
-
-  declinePending(): void {
-    this.pendingPlan = null;
   }
 
   /** The subscription lapses at the end of the period that has been paid for. */
@@ -172,6 +167,6 @@ export class FakeBillingService implements BillingService {
   }
 
   private hint(): void {
-    if (this.mode !== 'offline') for (const listener of [...this.listeners]) listener();
+    if (this.mode !== 'offline') this.changed.emit();
   }
 }

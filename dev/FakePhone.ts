@@ -44,7 +44,7 @@ export interface PhoneStart extends SavedPhone {
 }
 
 /** What runs the app's code. */
-export interface AppHost {
+interface AppHost {
   launch(app: AppProcess): void;
   /** Resolves once the app has done all that it can without time passing. */
   settle(): Promise<void>;

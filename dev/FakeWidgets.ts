@@ -2,6 +2,7 @@ import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
 import type { WidgetState } from '@/domain/widgets/format';
 import type { Widgets } from '@/services/widgets/Widgets';
 
+import { Signal } from './system/Signal';
 import {
   ACTIVE_LIMIT,
   VISIBLE_LIMIT,
@@ -51,7 +52,7 @@ const FRESH: SavedWidgets = {
 
 /** The system's side of widgets and live activities. It knows the shared file and the clock, and nothing else. */
 export class FakeWidgets implements Widgets {
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
 
   constructor(
     readonly host: WidgetHost,
@@ -62,12 +63,8 @@ export class FakeWidgets implements Widgets {
     return this.state.json;
   }
 
-  get writes(): number {
-    return this.state.writes;
-  }
-
   /** The native modules ask for one reload with each write, and at no other time. */
-  get reloads(): number {
+  get writes(): number {
     return this.state.writes;
   }
 
@@ -130,14 +127,7 @@ export class FakeWidgets implements Widgets {
   /** The same object until something changes. */
   save = (): SavedWidgets => this.state;
 
-  restore(saved = FRESH): void {
-    this.change(saved);
-  }
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.changed.subscribe;
 
   private timeline() {
     return readTimeline(this.json, (instant) => this.host.offsetAt(instant));
@@ -159,6 +149,6 @@ export class FakeWidgets implements Widgets {
 
   private change(changes: Partial<SavedWidgets>): void {
     this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.changed.emit();
   }
 }

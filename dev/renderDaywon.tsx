@@ -12,6 +12,7 @@ import { DevCamera } from './camera/DevCamera';
 import { FakePhone, type PhoneStart } from './FakePhone';
 import { FakePoseDetector } from './FakePoseDetector';
 import { FakeSkyClassifier } from './FakeSkyClassifier';
+import { workOut } from './workOut';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -20,12 +21,7 @@ const METRICS = {
 
 const A_MONDAY = { now: '2027-01-11T06:00:00-05:00', zone: 'America/New_York' };
 
-/** Works out the math problem on the screen from its text. */
-export function shownAnswer(): number {
-  const terms = screen.getByTestId('problem').children.join('').replace('− ', '+ -').split('+');
-  const product = (term: string) => term.split('×').reduce((sofar, factor) => sofar * Number(factor), 1);
-  return terms.reduce((sum: number, term: string) => sum + product(term), 0);
-}
+export const shownAnswer = (): number => workOut(screen.getByTestId('problem').children.join(''));
 
 /** Opens the whole app on a fake phone, for Testing Library. */
 export async function renderDaywon(start: Partial<PhoneStart> = {}, replaced: Partial<Services> = {}) {

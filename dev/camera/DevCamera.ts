@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import { Signal } from '../system/Signal';
+
 export const CAMERA_CHOICES = {
   acted: 'Acted',
   emptyRoom: 'Empty room',
@@ -19,12 +21,14 @@ export const isFootage = (source: CameraSource): source is Footage =>
 /** What both of the dev phone's cameras point at. */
 export class DevCamera {
   source: CameraSource = { kind: 'acted' };
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
+
+  subscribe = this.changed.subscribe;
 
   select(source: CameraSource): void {
     if ('url' in this.source) URL.revokeObjectURL(this.source.url);
     this.source = source;
-    this.listeners.forEach((listener) => listener());
+    this.changed.emit();
   }
 
   drop(file: File): void {
@@ -32,11 +36,6 @@ export class DevCamera {
     if (!kind) throw new Error(`${file.name} is neither a video nor a photo.`);
     this.select({ kind, url: URL.createObjectURL(file), name: file.name });
   }
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 }
 
 export const useCameraSource = (camera: DevCamera): CameraSource =>

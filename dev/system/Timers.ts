@@ -5,8 +5,6 @@ interface Timer {
 
 /** A queue of timers that run only when told to. */
 export class Timers {
-  /** How many have run. */
-  fired = 0;
   private queue: Timer[] = [];
 
   constructor(private readonly monotonic: () => number) {}
@@ -28,7 +26,6 @@ export class Timers {
   /** Runs the earliest timer if it is due, and says whether it was. */
   runNext(): boolean {
     if (this.msUntilDue() > 0) return false;
-    this.fired++;
     this.queue.shift()?.run();
     return true;
   }

@@ -111,10 +111,10 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       [() => phone.act((app) => app.eraseAll()), null],
     ];
     for (const [step, expected] of steps) {
-      const { reloads } = phone.widgets;
+      const { writes } = phone.widgets;
       await step();
       expect(next()).toEqual([expected, expected]);
-      expect(phone.widgets.reloads).toBe(reloads + 1);
+      expect(phone.widgets.writes).toBe(writes + 1);
     }
   });
 
