@@ -13,7 +13,6 @@ export const colors = {
   onMorning: '#000000',
   gold: '#FFD700',
   good: '#34C759',
-  destructive: '#FF3B30',
   destructiveFill: '#D70015',
   destructiveText: '#FF6961',
   night: '#070B24',
@@ -30,6 +29,8 @@ export const colors = {
   morningTint: '#241500',
   goldTint: '#211C00',
   goldEdge: '#5E5000',
+  /** The screen as a light for the camera. */
+  lamp: '#FFF3DF',
   /** Behind text that sits on artwork or on the camera. */
   shade: 'rgba(0, 0, 0, 0.55)',
   scrim: 'rgba(0, 0, 0, 0.7)',

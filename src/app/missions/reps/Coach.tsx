@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.margin,
     paddingVertical: space.gap,
     borderRadius: radius.card,
-    backgroundColor: 'rgba(0, 0, 0, 0.86)',
+    backgroundColor: `${colors.background}DB`,
   },
   promise: { flexShrink: 1 },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.hair },

@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGlide } from '@/components/motion';
-import { radius, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useServices';
 
@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     bottom: 0,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
-    backgroundColor: '#FFF3DF',
+    backgroundColor: colors.lamp,
   },
 });

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     marginTop: space.hair,
     padding: space.hair,
     borderRadius: radius.pill,
-    backgroundColor: 'rgba(0, 0, 0, 0.8)',
+    backgroundColor: `${colors.background}CC`,
   },
 });
