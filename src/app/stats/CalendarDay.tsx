@@ -3,9 +3,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useLargeText } from '@/components/display';
 import { Icon } from '@/components/Icon';
+import { DAY_MARKS } from '@/components/MarkDot';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { DAY_MARKS } from '@/components/WeekStrip';
 import { colors, radius } from '@/constants/theme';
 import type { Morning } from '@/domain/mornings/morning';
 import type { MarkedDay } from '@/domain/streaks/week';

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { MarkDot } from '@/components/MarkDot';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
@@ -13,7 +14,6 @@ import { MINUTE } from '@/domain/time/units';
 import { formatCountdown, formatDate, formatTime, type Locale } from '@/domain/time/words';
 import { useAppState, useLocale } from '@/hooks/useAppState';
 
-import { MarkDot } from './MarkDot';
 import { formatSeconds, nameMark } from './statWords';
 
 interface DaySheetProps {

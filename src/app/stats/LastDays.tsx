@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLargeText } from '@/components/display';
+import { MarkDot } from '@/components/MarkDot';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -13,7 +14,6 @@ import { formatDay, formatTime } from '@/domain/time/words';
 import { useAppState, useLocale } from '@/hooks/useAppState';
 
 import type { HistoryProps } from './HistoryProps';
-import { MarkDot } from './MarkDot';
 import { nameMark } from './statWords';
 
 export function LastDays({ today, onOpenDay }: HistoryProps) {

@@ -1,4 +1,4 @@
-import { DAY_MARKS } from '@/components/WeekStrip';
+import { DAY_MARKS } from '@/components/MarkDot';
 import type { MarkedDay } from '@/domain/streaks/week';
 import type { MonthKey } from '@/domain/time/calendar';
 import { formatDate, type Locale } from '@/domain/time/words';
