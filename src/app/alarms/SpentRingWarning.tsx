@@ -1,20 +1,12 @@
 import { Banner } from '@/components/Banner';
 import { type AlarmDraft, NEW_ALARM } from '@/domain/alarms/alarm';
-import { ringsUntil, spentRing } from '@/domain/alarms/upcoming';
-import type { Situation } from '@/domain/Situation';
-import { HOUR, MINUTE } from '@/domain/time/units';
-import { type Instant, toWallClock } from '@/domain/time/wallClock';
+import { silentSetTime } from '@/domain/alarms/upcoming';
+import { MINUTE } from '@/domain/time/units';
+import { toWallClock } from '@/domain/time/wallClock';
 import { formatDate, formatTime } from '@/domain/time/words';
 import { useLocale } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useServices';
 import { useFact } from '@/hooks/useSituation';
-
-/** Unless another alarm rings within an hour of it. */
-function silentSetTime(situation: Situation): Instant | null {
-  const spent = spentRing(situation);
-  if (!spent) return null;
-  return ringsUntil(spent.at + HOUR, situation).some(({ at }) => at >= spent.at - HOUR) ? null : spent.at;
-}
 
 interface SpentRingWarningProps {
   onSetAlarm: (draft: AlarmDraft) => void;

@@ -3,7 +3,7 @@ import { Note } from '@/components/Note';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { colors } from '@/constants/theme';
-import { needlessSubscription } from '@/domain/pro/offers';
+import { needlessSubscription, subscriptionOf } from '@/domain/pro/offers';
 import { SKIP_LIMIT } from '@/domain/pro/skips';
 import { useActions } from '@/hooks/useActions';
 import { useAppState } from '@/hooks/useAppState';
@@ -36,8 +36,8 @@ export function ProSettings({ onUpgrade }: ProSettingsProps) {
   );
   const skipsLeft = useFact(() => skipsLeftOf({ skips }, clock));
 
-  const { isPro, source, productId, renewingProductId } = entitlement;
-  const subscription = renewingProductId ?? (source === 'lifetime' ? null : productId);
+  const { isPro, source } = entitlement;
+  const subscription = subscriptionOf(entitlement);
   const manage = subscription ? () => attempt(() => billing.manageSubscription(subscription)) : undefined;
   const locked = { pro: true, onPress: onUpgrade };
 

@@ -1,6 +1,6 @@
 import { type Morning, rangEarly } from '../mornings/morning';
 import { morningId, secondMorningId } from '../mornings/morningId';
-import { MINUTE } from '../time/units';
+import { HOUR, MINUTE } from '../time/units';
 import type { Instant, OffsetAt } from '../time/wallClock';
 import { type Alarm, SMART_WAKE_MINUTES } from './alarm';
 import { nextOccurrence, type Occurrence, occurrencesAfter } from './occurrence';
@@ -42,7 +42,7 @@ export function* ringsOf(
 }
 
 /** A set time that a flight west, or a clock set back, has put ahead again after its morning. It won't ring twice. */
-export function spentRing({ alarms, mornings, now, offsetAt }: Outlook): UpcomingRing | null {
+function spentRing({ alarms, mornings, now, offsetAt }: Outlook): UpcomingRing | null {
   // A nearer one may only have been won early, with Smart Wake.
   const after = now + SMART_WAKE_MINUTES.max * MINUTE;
   const spent = alarms.flatMap((alarm) => {
@@ -50,6 +50,13 @@ export function spentRing({ alarms, mornings, now, offsetAt }: Outlook): Upcomin
     return next && isSpent(morningId(alarm.id, next), mornings) ? { ...next, alarm } : [];
   });
   return spent.sort(bySetTime)[0] ?? null;
+}
+
+/** When a spent ring would have been, unless another alarm rings within an hour of it. */
+export function silentSetTime(outlook: Outlook): Instant | null {
+  const spent = spentRing(outlook);
+  if (!spent) return null;
+  return ringsUntil(spent.at + HOUR, outlook).some(({ at }) => at >= spent.at - HOUR) ? null : spent.at;
 }
 
 const bySetTime = (a: UpcomingRing, b: UpcomingRing) => a.at - b.at;

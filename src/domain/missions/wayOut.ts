@@ -4,7 +4,7 @@ import { MISSIONS, type MissionType } from './missions';
 /** A camera that delivers no frame for this long has failed. */
 export const CAMERA_PATIENCE = 20 * SECOND;
 export const STUCK_AFTER = 2 * MINUTE;
-const FAILED_PHOTOS = 3;
+export const FAILED_PHOTOS = 3;
 
 interface Struggle {
   /** `STUCK_AFTER` has passed in the mission without progress. */

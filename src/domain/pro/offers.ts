@@ -26,3 +26,7 @@ export const offersFor = <O extends Offer>({ source }: Entitlement, offers: read
 /** The subscription that a lifetime owner is still being charged for. */
 export const needlessSubscription = ({ source, renewingProductId }: Entitlement): string | null =>
   source === 'lifetime' ? renewingProductId : null;
+
+/** The subscription to manage in the store: one that still charges, or else the one that gives Pro. */
+export const subscriptionOf = ({ source, productId, renewingProductId }: Entitlement): string | null =>
+  renewingProductId ?? (source === 'lifetime' ? null : productId);

@@ -1,4 +1,6 @@
 import { type SkyReading, skyVerdict, type SkyVerdict } from '@/domain/missions/sky/skyReading';
+import { FAILED_PHOTOS, STUCK_AFTER } from '@/domain/missions/wayOut';
+import { MINUTE } from '@/domain/time/units';
 
 interface Advice {
   title: string;
@@ -21,7 +23,7 @@ const ADVICE: Record<SkyVerdict | 'noPhoto', Advice> = {
   tooLittleSky: { title: POINT_OUTSIDE, message: 'Nearly. Get closer to the glass and tilt the phone up.' },
   dark: {
     title: 'Too dark to tell',
-    message: `${POINT_OUTSIDE}. Still night? After 3 photos and 2 minutes you can do math.`,
+    message: `${POINT_OUTSIDE}. Still night? After ${FAILED_PHOTOS} photos and ${STUCK_AFTER / MINUTE} minutes you can do math.`,
   },
   noPhoto: { title: 'That photo didn’t take', message: 'Please try once more.' },
 };
