@@ -9,12 +9,8 @@ import { useAppState, useLocale } from '@/hooks/useAppState';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 
-import { type PickerProps, PickerSheet } from './PickerSheet';
 import { RowNotes } from './RowNotes';
-import { TimeWheel } from './TimeWheel';
 import type { FieldProps } from './useDraft';
-
-export const DEFAULT_BEDTIME = '22:30';
 
 interface BedtimeLockFieldProps extends FieldProps {
   onTurnOn: () => void;
@@ -75,16 +71,5 @@ export function BedtimeLockField({
         ) : null}
       </RowNotes>
     </>
-  );
-}
-
-export function LockTimeSheet({ draft, onChange, onClose }: PickerProps) {
-  return (
-    <PickerSheet title="Lock apps from" onClose={onClose}>
-      <TimeWheel
-        time={draft.bedtimeLockAt ?? DEFAULT_BEDTIME}
-        onChange={(bedtimeLockAt) => onChange({ bedtimeLockAt })}
-      />
-    </PickerSheet>
   );
 }
