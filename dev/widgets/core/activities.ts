@@ -8,7 +8,7 @@ import { inForce, type Timeline } from './timeline';
 /** iOS ends a live activity after eight hours, and keeps it on the lock screen for four more. */
 export const ACTIVE_LIMIT = 8 * HOUR;
 export const VISIBLE_LIMIT = 12 * HOUR;
-export const RESULT_LENGTH = 5 * MINUTE;
+const RESULT_LENGTH = 5 * MINUTE;
 
 export interface Face {
   card: Card;

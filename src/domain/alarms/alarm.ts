@@ -8,7 +8,7 @@ export const ALARM_LIMIT = 20;
 export const LABEL_LIMIT = 40;
 export const SMART_WAKE_MINUTES = { min: 10, max: 45 } as const;
 
-export const smartWakeSchema = z.number().int().gte(SMART_WAKE_MINUTES.min).lte(SMART_WAKE_MINUTES.max);
+const smartWakeSchema = z.number().int().gte(SMART_WAKE_MINUTES.min).lte(SMART_WAKE_MINUTES.max);
 
 export const alarmSchema = z.object({
   id: z.string().min(1),

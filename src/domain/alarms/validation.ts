@@ -23,7 +23,7 @@ export interface SaveContext extends Outlook {
 }
 
 /** The date that a one-off gets when none is chosen. */
-export const nextDateFor = (time: LocalTime, now: Instant, offsetAt: OffsetAt): LocalDate =>
+const nextDateFor = (time: LocalTime, now: Instant, offsetAt: OffsetAt): LocalDate =>
   nextOccurrence({ time, repeatDays: WEEKDAYS }, now, offsetAt)!.date;
 
 const MALFORMED: Partial<Record<PropertyKey, ConstructorParameters<typeof Refusal>>> = {

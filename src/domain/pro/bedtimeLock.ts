@@ -35,7 +35,7 @@ type LockTimes = Pick<LockConfig, 'startTime' | 'endAt'>;
 type LockSituation = Pick<Situation, 'alarms' | 'mornings' | 'deadlines' | 'now' | 'offsetAt'>;
 
 /** Any win opens the app, which plans afresh. Someone who has given Daywon up is left alone after this long. */
-export const LOCK_HORIZON = 14 * DAY;
+const LOCK_HORIZON = 14 * DAY;
 
 const printWallClock = ({ date, time }: WallClock) => `${date}T${time}`;
 

@@ -2,7 +2,7 @@ import type { Morning } from '../mornings/morning';
 import { completion } from '../streaks/week';
 import { type LocalDate, type MonthKey, monthOf, shiftDate, shiftMonth } from '../time/calendar';
 
-export interface Finish {
+interface Finish {
   date: LocalDate;
   /** From the first ring to the end of the mission. */
   seconds: number;

@@ -1,6 +1,6 @@
 import * as z from 'zod/v3';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android can't read back an entry much over 2 MB. A month of twenty alarms a day takes an eighth of that. */
 const SIZE_LIMIT = 2_000_000;
