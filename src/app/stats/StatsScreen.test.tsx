@@ -54,9 +54,10 @@ test('with Pro a distant month is read only when chosen, and a failed read can b
   await press('Choose a month');
   await press('2025', 'radio');
   await press('Mar', 'radio');
-  expect(screen.queryByLabelText(/March 12/)).toBeNull();
+  expect(screen.queryByLabelText(/^Wednesday 12, /)).toBeNull();
   phone.storage.failReads = false;
   await press('Try again');
+  expect(screen.getByLabelText(/^Wednesday 12, /)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Ring to finish in March 2025: typically/)).toBeOnTheScreen();
   expect(monthsRead(phone)).toEqual(['2025-02', '2025-03', '2025-04', '2026-12', '2027-01']);
 

@@ -54,13 +54,18 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     });
   });
 
-  test('a slow answer doesn’t undo a purchase made meanwhile', async () => {
+  test.each([
+    ['a free user', null, 'monthly'],
+    ['a subscriber', 'monthly', 'lifetime'],
+  ])('a slow answer doesn’t undo a purchase that %s made meanwhile', async (_, held, bought) => {
+    if (held) await buy(phone, held);
+    await phone.advanceTo(jan(19, '05:00'));
     const { getEntitlement } = phone.billing;
     let answer;
     phone.billing.getEntitlement = () => new Promise((resolve) => (answer = resolve));
     await relaunch(phone);
     phone.billing.getEntitlement = getEntitlement;
-    await buy(phone, 'monthly');
+    await buy(phone, bought);
     answer([]);
     await phone.settle();
     expect(phone.inspect().app.isPro).toBe(true);
