@@ -4,11 +4,10 @@ import { startRun } from '@/domain/missions/missionRun';
 import { isPending, type Morning, type Result, settleMorning } from '@/domain/mornings/morning';
 import { morningId } from '@/domain/mornings/morningId';
 import { MORNING_LENGTH } from '@/domain/mornings/timing';
-import type { Situation } from '@/domain/Situation';
+import { deadlineOf, type Situation } from '@/domain/Situation';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import type { LocalDate } from '@/domain/time/calendar';
 import { type Instant, toInstant, toIso } from '@/domain/time/wallClock';
-import { deadlineOf } from '@/domain/widgets/morningSpans';
 
 import { offsetsOf } from '../system/zones';
 

@@ -1,5 +1,7 @@
 import type { Outlook } from './alarms/upcoming';
 import type { MissionRun } from './missions/missionRun';
+import type { Morning } from './mornings/morning';
+import { MORNING_LENGTH } from './mornings/timing';
 import type { RestDays } from './streaks/restDays';
 import { countMornings, streakOn, type StreakState } from './streaks/streak';
 import { dateAt, type Instant } from './time/wallClock';
@@ -22,6 +24,9 @@ export interface Situation extends Outlook {
   silentAlarmIds: readonly string[];
   liveActivities: boolean;
 }
+
+export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Pick<Situation, 'deadlines'>): Instant =>
+  deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
 
 export function shownStreak({
   earlierStreak,

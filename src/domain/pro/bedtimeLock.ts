@@ -2,7 +2,7 @@ import { ringsUntil } from '../alarms/upcoming';
 import { isPending } from '../mornings/morning';
 import { morningId } from '../mornings/morningId';
 import { MORNING_LENGTH } from '../mornings/timing';
-import type { Situation } from '../Situation';
+import { deadlineOf, type Situation } from '../Situation';
 import { shiftDate } from '../time/calendar';
 import { DAY } from '../time/units';
 import {
@@ -61,12 +61,13 @@ export const lockInForce = (
   }) ?? null;
 
 function locksOfPendingMornings({ alarms, mornings, deadlines }: LockSituation): LockTimes[] {
-  return mornings.filter(isPending).flatMap(({ id, alarmId, date, setTime, rangAt }) => {
+  return mornings.filter(isPending).flatMap((morning) => {
+    const { alarmId, date, setTime } = morning;
     const lockAt = alarms.find((alarm) => alarm.id === alarmId && alarm.enabled)?.bedtimeLockAt;
     if (!lockAt) return [];
     return {
       startTime: lastLockTimeBefore({ date, time: setTime }, lockAt),
-      endAt: toIso(deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH),
+      endAt: toIso(deadlineOf(morning, { deadlines })),
     };
   });
 }

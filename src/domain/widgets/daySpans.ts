@@ -1,7 +1,7 @@
 import type { UpcomingRing } from '../alarms/upcoming';
 import { firstMornings, isPending } from '../mornings/morning';
 import { MORNING_LENGTH } from '../mornings/timing';
-import type { Situation } from '../Situation';
+import { deadlineOf, type Situation } from '../Situation';
 import { countMornings, type DatedOutcome, streakOn } from '../streaks/streak';
 import { type DayMark, type MarkedDay, weekOf } from '../streaks/week';
 import type { LocalDate } from '../time/calendar';
@@ -10,7 +10,6 @@ import { formatDay } from '../time/words';
 import { describeStreak } from './cards';
 import type { DaySpan } from './format';
 import { fixedMoment, midnight, wallMoment, WIDEST_ZONE_CHANGE } from './moment';
-import { deadlineOf } from './morningSpans';
 
 /** Every zone changes its clocks between these times, so only then can a zone decide which moment comes first. */
 const CLOCK_CHANGES = { from: '22:00', until: '05:00' };

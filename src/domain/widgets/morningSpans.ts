@@ -2,15 +2,12 @@ import type { UpcomingRing } from '../alarms/upcoming';
 import { performedMission } from '../missions/missionRun';
 import { isPending, type Morning } from '../mornings/morning';
 import { MORNING_LENGTH, OUTCOME_LENGTH } from '../mornings/timing';
-import { shownStreak, type Situation } from '../Situation';
+import { deadlineOf, shownStreak, type Situation } from '../Situation';
 import { type Instant, toIso } from '../time/wallClock';
 import { LOST_CARD, outcomeCard, ringingCard } from './cards';
 import type { Deck } from './Deck';
 import type { MorningSpan } from './format';
 import { fixedMoment, wallMoment } from './moment';
-
-export const deadlineOf = ({ id, rangAt }: Morning, { deadlines }: Situation): Instant =>
-  deadlines[id] ?? Date.parse(rangAt) + MORNING_LENGTH;
 
 /** By the clock. Once it has been set back, an outcome that is known can fall after one that is still to come. */
 function outcomeSpans(

@@ -1,7 +1,7 @@
 import { nextRing, ringsOf, type UpcomingRing } from '../alarms/upcoming';
 import { isPending } from '../mornings/morning';
 import { morningId } from '../mornings/morningId';
-import type { Situation } from '../Situation';
+import { deadlineOf, type Situation } from '../Situation';
 import { daysBetween, type LocalDate, shiftDate, weekdayOf, WEEKDAYS, weekdaysFrom } from '../time/calendar';
 import { dateAt, type Instant, toInstant } from '../time/wallClock';
 import { formatCountdown, formatDate, formatTime, formatWeekday } from '../time/words';
@@ -10,10 +10,10 @@ import { daySpans } from './daySpans';
 import { Deck } from './Deck';
 import { type Ring, WIDGET_FILE_VERSION, type WidgetFile } from './format';
 import { midnight, wallMoment, WIDEST_ZONE_CHANGE } from './moment';
-import { deadlineOf, morningSpans } from './morningSpans';
+import { morningSpans } from './morningSpans';
 
 /** Dates after today that the file covers at the least: eight days, even if the clocks go forward. */
-export const DAYS_COVERED = 9;
+const DAYS_COVERED = 9;
 
 const datesAround = (date: LocalDate, first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => shiftDate(date, first + index));
