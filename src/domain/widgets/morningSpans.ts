@@ -1,6 +1,6 @@
 import type { UpcomingRing } from '../alarms/upcoming';
 import { performedMission } from '../missions/missionRun';
-import { isPending, type Morning } from '../mornings/morning';
+import { isPending } from '../mornings/morning';
 import { MORNING_LENGTH, OUTCOME_LENGTH } from '../mornings/timing';
 import { deadlineOf, shownStreak, type Situation } from '../Situation';
 import { type Instant, toIso } from '../time/wallClock';
@@ -55,10 +55,16 @@ function ringSpans(situation: Situation, rings: readonly UpcomingRing[], deck: D
     });
   }
   for (const ring of rings) {
+    const own = cardOf(ring.alarm);
     // An alarm that joins a pending morning shares its mission.
-    if (ring.at >= quietAt) card = cardOf(ring.alarm);
+    if (ring.at >= quietAt) card = own;
     quietAt = ring.at + MORNING_LENGTH;
-    spans.push({ from: wallMoment(ring), until: wallMoment(ring, MORNING_LENGTH), card });
+    spans.push({
+      from: wallMoment(ring),
+      until: wallMoment(ring, MORNING_LENGTH),
+      card,
+      ...(own !== card && { own }),
+    });
   }
   return spans;
 }
