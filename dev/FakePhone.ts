@@ -104,6 +104,7 @@ export class FakePhone {
         granted,
         readSleep: () => this.sleepReader.read(),
         endLockBy: (morningId, deadline) => this.appLock.endBy(morningId, deadline),
+        showEarlyRings: (rings) => this.widgets.showEarlyRings(rings),
         afterStopIntent: () => this.widgets.syncActivities(true),
       },
       start.scheduler,

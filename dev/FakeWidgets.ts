@@ -1,3 +1,5 @@
+import equal from 'fast-deep-equal';
+
 import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
 import type { WidgetState } from '@/domain/widgets/format';
 import type { Widgets } from '@/services/widgets/Widgets';
@@ -15,6 +17,7 @@ import {
   rememberStep,
   type ShownActivity,
 } from './widgets/core/activityPlan';
+import { afterTelling, type EarlyRing } from './widgets/core/earlyRings';
 import { entryAt, type WidgetEntry } from './widgets/core/entry';
 import { readTimeline } from './widgets/core/timeline';
 
@@ -28,6 +31,8 @@ export interface WidgetHost {
 export interface SavedWidgets {
   json: string | null;
   writes: number;
+  /** Since the app last published. */
+  earlyRings: EarlyRing[];
   activitiesStarted: number;
   activities: Omit<ShownActivity, 'ended'>[];
   /** What each platform's module remembers in order to leave a dismissed activity dismissed. */
@@ -44,13 +49,14 @@ export interface Glance {
 const FRESH: SavedWidgets = {
   json: null,
   writes: 0,
+  earlyRings: [],
   activitiesStarted: 0,
   activities: [],
   startedKeys: [],
   dismissedKeys: [],
 };
 
-/** The system's side of widgets and live activities. It knows the shared file and the clock, and nothing else. */
+/** The system's side of widgets and live activities. It knows only the shared file, the clock and Android's early rings. */
 export class FakeWidgets implements Widgets {
   private readonly changed = new Signal();
 
@@ -70,7 +76,12 @@ export class FakeWidgets implements Widgets {
 
   async publish(json: string): Promise<void> {
     if (json !== this.json) this.change({ json, writes: this.writes + 1 });
+    this.keep([]);
     this.syncActivities(this.host.inForeground());
+  }
+
+  showEarlyRings(told: readonly EarlyRing[]): void {
+    this.keep(afterTelling(this.state.earlyRings, told));
   }
 
   /** AlarmKit's Stop runs this too, with the app closed, and may start one. */
@@ -93,7 +104,10 @@ export class FakeWidgets implements Widgets {
   }
 
   glance(now: Instant, offsetAt: OffsetAt): Glance {
-    const { card, nextRingAt, streak } = entryAt(readTimeline(this.json, offsetAt), now);
+    const { card, nextRingAt, streak } = entryAt(
+      readTimeline(this.json, offsetAt, this.state.earlyRings),
+      now,
+    );
     return {
       state: card.state === 'silent' ? 'none' : card.state,
       nextRingAt: nextRingAt === undefined ? null : toIso(nextRingAt),
@@ -130,7 +144,11 @@ export class FakeWidgets implements Widgets {
   subscribe = this.changed.subscribe;
 
   private timeline() {
-    return readTimeline(this.json, (instant) => this.host.offsetAt(instant));
+    return readTimeline(this.json, (instant) => this.host.offsetAt(instant), this.state.earlyRings);
+  }
+
+  private keep(earlyRings: EarlyRing[]): void {
+    if (!equal(earlyRings, this.state.earlyRings)) this.change({ earlyRings });
   }
 
   private afterStep(step: ActivityStep): Partial<SavedWidgets> {

@@ -5,6 +5,7 @@ import { shownStreak } from '@/domain/Situation';
 import { situationOf, skipsLeftOf } from '@/store/selectors';
 
 import { FakePhone } from '../../dev/FakePhone';
+import type { EarlyRing } from '../../dev/widgets/core/earlyRings';
 import { entryAt } from '../../dev/widgets/core/entry';
 import { readTimeline } from '../../dev/widgets/core/timeline';
 import type * as facts from '../oracle/facts';
@@ -87,8 +88,8 @@ function remembering<Inputs extends unknown[], Result>(work: (...inputs: Inputs)
 export class Observer {
   private ringState: unknown = null;
   private entry = { timeline: undefined as unknown, from: 0, until: 0, glance: {} as Glance };
-  private readonly timeline = remembering((json: string | null, _zone: string) =>
-    readTimeline(json, this.phone.clock.offsetAt),
+  private readonly timeline = remembering((json: string | null, earlyRings: EarlyRing[], _zone: string) =>
+    readTimeline(json, this.phone.clock.offsetAt, earlyRings),
   );
   private readonly lockSpans = remembering((..._inputs: unknown[]) => this.phone.appLock.spans());
 
@@ -140,7 +141,7 @@ export class Observer {
 
   private glance(now: number): Glance {
     const { widgets, clock } = this.phone;
-    const timeline = this.timeline(widgets.json, clock.zone);
+    const timeline = this.timeline(widgets.json, widgets.save().earlyRings, clock.zone);
     const { from, until, glance: last } = this.entry;
     if (timeline !== this.entry.timeline || now < from || now >= until || last.state === 'stale') {
       const { card, nextRingAt = null, streak, endsAt = Infinity } = entryAt(timeline, now);

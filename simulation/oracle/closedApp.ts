@@ -1,7 +1,7 @@
 import { Violation } from './exceptions';
-import { isPending, sameSlot, type Slot } from './facts';
+import { isPending, MORNING, sameSlot, type Slot } from './facts';
 import type { Glance } from './Observation';
-import { foresee, type Memory, type Outlook, outlookOf } from './outlook';
+import { type EarlyRing, foresee, type Memory, type Outlook, outlookOf } from './outlook';
 import { DAY, print } from './time';
 import type { World } from './World';
 
@@ -14,7 +14,15 @@ const LOCKS_LAST = 14 * DAY;
 const agree = (a: Glance, b: Glance) =>
   a.state === b.state && a.nextRingAt === b.nextRingAt && a.streak === b.streak;
 
-const foreseen = ({ now, zone }: World, memory: Memory) => outlookOf(foresee(memory, now, zone));
+const foreseen = ({ now, zone }: World, memory: Memory, earlyRings: EarlyRing[] = []) =>
+  outlookOf(foresee(memory, now, zone, earlyRings));
+
+/** The ring itself tells the widgets of these, so they are no surprise. */
+const earlyRingsSince = (memory: Memory, { mornings, now, elapsed }: World): EarlyRing[] =>
+  mornings
+    .filter((each) => each.early && each.began >= memory.elapsed)
+    .filter((each) => !memory.mornings.some((known) => sameSlot(known, each)))
+    .map((each) => ({ ...each, deadline: each.endedAt ?? now + each.began + MORNING - elapsed }));
 
 export function checkWidget(world: World, { glance }: Outlook, memory: Memory, widget: Glance): void {
   if (agree(widget, glance)) return;
@@ -24,7 +32,7 @@ export function checkWidget(world: World, { glance }: Outlook, memory: Memory, w
 
   const surprise = [...world.surprises].at(-1);
   if (surprise) {
-    const { glance: planned, outcomes } = foreseen(world, memory);
+    const { glance: planned, outcomes } = foreseen(world, memory, earlyRingsSince(memory, world));
     // A change of zone can reorder two outcomes.
     const states = planned.state === 'ringing' || world.zone === memory.zone ? [] : outcomes;
     if ([planned.state, ...states].some((state) => agree(widget, { ...planned, state }))) {

@@ -18,7 +18,6 @@ export const EXCEPTIONS = {
   'widget-permission': 'Widget: permission changed',
   'widget-no-ring': 'Widget: off or force-stopped at the set time',
   'widget-time-moved': 'Widget: the time moved across a ring',
-  'widget-smart-wake': 'Widget: Smart Wake rang early',
   'lock-time-moved': 'Lock: the time moved across a ring',
 } as const;
 

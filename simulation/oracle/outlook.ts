@@ -64,8 +64,12 @@ export function remember({ now, elapsed, zone, alarms, mornings, restDays, permi
   return { now, elapsed, zone, alarms, mornings, restDays, permitted, pro };
 }
 
-/** The facts at a reading of the clock, had nothing happened since but unanswered rings. */
-export function foresee(memory: Memory, now: Clock, zone: Zone): Facts {
+export interface EarlyRing extends Slot {
+  deadline: Clock;
+}
+
+/** The facts at a reading of the clock, had nothing happened since but unanswered rings, some of them early. */
+export function foresee(memory: Memory, now: Clock, zone: Zone, earlyRings: readonly EarlyRing[]): Facts {
   const lostAt = <M>(morning: M, deadline: Clock) =>
     deadline <= now
       ? { ...morning, outcome: 'lost' as const, endedAt: deadline }
@@ -77,14 +81,20 @@ export function foresee(memory: Memory, now: Clock, zone: Zone): Facts {
     if (each.endedAt === null) return lostAt(each, deadlineOf(each));
     return each.endedAt + OUTCOME_SHOWN > memory.now ? each : { ...each, endedAt: null };
   });
-  for (const setTime of memory.permitted ? setTimesIn(memory.now - 2 * DAY, now, { ...memory, zone }) : []) {
+  const last = Math.max(now, ...earlyRings.map(({ reading }) => zone.clock(reading)));
+  const rung: Omit<Morning, 'outcome' | 'endedAt'>[] = [];
+  for (const setTime of memory.permitted ? setTimesIn(memory.now - 2 * DAY, last, { ...memory, zone }) : []) {
     const { alarm, alarmId, reading, at } = setTime;
     const planned = memory.zone.clock(reading);
     const absorbed = pending.some((early) => sameSlot(early, setTime) && deadlineOf(early) > planned);
     if (planned <= memory.now || absorbed || !isArmed(setTime, memory.mornings)) continue;
-    mornings.push(
-      lostAt({ alarmId, reading, early: false, mission: alarm.mission, rangAt: at }, at + MORNING),
-    );
+    const slot = { alarmId, reading, mission: alarm.mission };
+    const early = earlyRings.find((ring) => sameSlot(ring, slot));
+    if (early) rung.push({ ...slot, early: true, rangAt: early.deadline - MORNING });
+    if (!early || early.deadline <= at) rung.push({ ...slot, early: false, rangAt: at });
+  }
+  for (const ring of rung.sort((a, b) => a.rangAt - b.rangAt)) {
+    if (ring.rangAt <= now) mornings.push(lostAt(ring, ring.rangAt + MORNING));
   }
   return { ...memory, now, zone, mornings };
 }

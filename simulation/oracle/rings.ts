@@ -104,9 +104,7 @@ export function checkSleep(world: World): void {
     .at(-1);
   if (latest?.stage !== 'awake' && latest?.stage !== 'core') return;
   for (const { setTime, opens } of open) {
-    if (latest.end < opens) continue;
-    world.begin(setTime, true);
-    world.surprises.add('widget-smart-wake');
+    if (latest.end >= opens) world.begin(setTime, true);
   }
 }
 

@@ -4,7 +4,8 @@ import type { Obstacle, Readiness, SystemAlarm } from '@/services/scheduler/Alar
 
 import { planAndroid, type ServiceRing, VOLUME_FLOOR } from '../core/androidPlan';
 import { deadlineOf } from '../core/mornings';
-import { instantOf, type RingEvent } from '../core/state';
+import { earlyMark } from '../core/smartWake';
+import { instantOf, type RingEvent, type RingState } from '../core/state';
 import { step } from '../core/step';
 
 import { FakeSystem, TICK } from './FakeSystem';
@@ -91,6 +92,7 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
     for (const morning of state.pending) {
       this.world.endLockBy?.(morning.morningId, instantOf(state, deadlineOf(morning)));
     }
+    this.tellWidgets(state);
     if (plan.readSleep) this.readSleep();
   }
 
@@ -152,6 +154,17 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
 
   private broadcast() {
     if (this.handset.app !== 'forceStopped') this.dispatch(TICK);
+  }
+
+  private tellWidgets(state: RingState) {
+    const early = state.pending
+      .filter(({ morningId }) => state.spent.includes(earlyMark(morningId)))
+      .map((morning) => ({
+        setTime: morning.morningId.slice(morning.morningId.lastIndexOf('@') + 1),
+        start: instantOf(state, morning.startedAt),
+        deadline: instantOf(state, deadlineOf(morning)),
+      }));
+    if (early.length > 0) this.world.showEarlyRings?.(early);
   }
 
   private endProcess() {

@@ -1,6 +1,8 @@
 import type { SleepSample } from '@/domain/pro/sleep';
 import type { Instant, OffsetAt } from '@/domain/time/wallClock';
 
+import type { EarlyRing } from '../../widgets/core/earlyRings';
+
 export type RingPlatform = 'ios' | 'android';
 
 /** What the rest of the phone tells its alarm system. */
@@ -13,6 +15,8 @@ export interface RingWorld {
   readSleep: () => SleepSample[];
   /** Android's ring tells the bedtime lock of each pending morning's deadline. */
   endLockBy?: (morningId: string, deadline: Instant) => void;
+  /** And the widgets, of those that Smart Wake began. */
+  showEarlyRings?: (rings: EarlyRing[]) => void;
   /** AlarmKit's Stop intent ends by bringing the live activities up to date. */
   afterStopIntent?: () => void;
 }

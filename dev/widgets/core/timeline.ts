@@ -2,6 +2,8 @@ import type { Instant, OffsetAt } from '@/domain/time/wallClock';
 import { type Card, type Span, WIDGET_FILE_VERSION, type WidgetFile } from '@/domain/widgets/format';
 import { resolveMoment } from '@/domain/widgets/moment';
 
+import { type EarlyRing, withEarlyRings } from './earlyRings';
+
 export interface Stretch {
   start: Instant;
   end: Instant;
@@ -32,6 +34,7 @@ function resolve(file: WidgetFile, offsetAt: OffsetAt) {
     mornings: file.mornings.map((span) => ({
       key: span.ring ?? span.from ?? '',
       card: card(span.card),
+      own: card(span.own ?? span.card),
       ...stretch(span),
     })),
     days: file.days.map((day) => ({ day, ...stretch(day) })),
@@ -43,10 +46,14 @@ function resolve(file: WidgetFile, offsetAt: OffsetAt) {
 export type Timeline = ReturnType<typeof resolve>;
 
 /** Null for a file that is missing, damaged or of another version. */
-export function readTimeline(json: string | null, offsetAt: OffsetAt): Timeline | null {
+export function readTimeline(
+  json: string | null,
+  offsetAt: OffsetAt,
+  earlyRings: readonly EarlyRing[] = [],
+): Timeline | null {
   try {
     const file = JSON.parse(json ?? '') as WidgetFile;
-    return file.version === WIDGET_FILE_VERSION ? resolve(file, offsetAt) : null;
+    return file.version === WIDGET_FILE_VERSION ? withEarlyRings(resolve(file, offsetAt), earlyRings) : null;
   } catch {
     return null;
   }

@@ -50,6 +50,8 @@ export interface MorningSpan extends Span {
   card: number;
   /** The set time of a morning that was already pending, and so has no `from`. */
   ring?: Moment;
+  /** The card of its own mission, where it shares another's. An early ring can change which of the two leads. */
+  own?: number;
 }
 
 export interface DaySpan extends Span {
