@@ -91,7 +91,11 @@ export function foresee(memory: Memory, now: Clock, zone: Zone, earlyRings: read
     const slot = { alarmId, reading, mission: alarm.mission };
     const early = earlyRings.find((ring) => sameSlot(ring, slot));
     if (early) rung.push({ ...slot, early: true, rangAt: early.deadline - MORNING });
-    if (!early || early.deadline <= at) rung.push({ ...slot, early: false, rangAt: at });
+    const onTime = { ...slot, early: false, rangAt: at };
+    if (!early || early.deadline <= at) rung.push(onTime);
+    // An early ring only brings its date's loss forward, even if a flight east puts the set time before it.
+    else if (at + MORNING <= now && now < early.deadline)
+      mornings.push({ ...onTime, outcome: 'lost', endedAt: null });
   }
   for (const ring of rung.sort((a, b) => a.rangAt - b.rangAt)) {
     if (ring.rangAt <= now) mornings.push(lostAt(ring, ring.rangAt + MORNING));
