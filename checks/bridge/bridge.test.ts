@@ -26,6 +26,8 @@ const RECORDS = {
   widgets: {
     file: 'src/domain/widgets/format.ts',
     names: ['Card', 'Span', 'MorningSpan', 'DaySpan', 'Ring', 'WidgetFile'],
+    // iOS rings early only with the app running, which then rewrites the file.
+    ios: ['own'],
   },
 };
 
