@@ -8,7 +8,7 @@ import { Actor } from './camera/Actor';
 import { type DevCamera, isFootage, useCameraSource } from './camera/DevCamera';
 import { FootageCamera } from './camera/FootageCamera';
 
-const loadModels = async () => (await import('./camera/browserPoseModels')).poseModels;
+const loadTracker = async () => (await import('./camera/browserPoseModels')).newTracker();
 
 interface Surroundings {
   clock: Pick<Clock, 'after'>;
@@ -29,7 +29,7 @@ function ChosenCamera({ actor, clock, camera, ...props }: ChosenCameraProps) {
 
   if (isFootage(source)) {
     const key = 'url' in source ? source.url : source.kind;
-    return <FootageCamera key={key} source={source} loadModels={loadModels} {...props} />;
+    return <FootageCamera key={key} source={source} loadTracker={loadTracker} {...props} />;
   }
   if (source.kind === 'noFrames' || source.kind === 'throws') return null;
   return <ActedCamera actor={actor} clock={clock} inView={source.kind === 'acted'} {...props} />;
@@ -43,7 +43,7 @@ export class FakePoseDetector implements PoseDetector {
   Camera = (props: PoseCameraProps) => <ChosenCamera actor={this.actor} {...this.surroundings} {...props} />;
 
   warmUp(): void {
-    if (isFootage(this.surroundings.camera.source)) loadModels().catch(() => {});
+    if (isFootage(this.surroundings.camera.source)) loadTracker().catch(() => {});
   }
 
   /** Whether a mission has the acted camera open. Reps done otherwise take their time and count for nothing. */

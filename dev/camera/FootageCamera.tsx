@@ -5,7 +5,7 @@ import type { PoseCameraProps } from '@/services/pose/PoseDetector';
 
 import { CameraFeed, type FeedElement, feedSize } from './CameraFeed';
 import type { Footage } from './DevCamera';
-import { type PoseModels, startTracking } from './startTracking';
+import type { startTracking } from './startTracking';
 
 const LONGEST_SIDE = 640;
 const PHOTO_EVERY_MS = 200;
@@ -31,11 +31,11 @@ const nextFrame = (element: FeedElement) =>
 
 interface FootageCameraProps extends PoseCameraProps {
   source: Footage;
-  loadModels: () => Promise<PoseModels>;
+  loadTracker: () => Promise<ReturnType<typeof startTracking>>;
 }
 
 /** Runs a webcam, video or photo through the phone's own models and pipeline. */
-export function FootageCamera({ source, loadModels, onSighting, onFailure }: FootageCameraProps) {
+export function FootageCamera({ source, loadTracker, onSighting, onFailure }: FootageCameraProps) {
   const [element, setElement] = useState<FeedElement | null>(null);
   const report = useEffectEvent(onSighting);
   const fail = useEffectEvent(onFailure);
@@ -43,9 +43,8 @@ export function FootageCamera({ source, loadModels, onSighting, onFailure }: Foo
   useEffect(() => {
     let open = true;
     const watch = async () => {
-      const models = await loadModels();
+      const track = await loadTracker();
       if (!element) return;
-      const track = startTracking(models);
       const takePicture = pictureTaker(element, source.kind === 'webcam');
       while (open) {
         const sighting = await track(takePicture(), performance.now());
@@ -57,7 +56,7 @@ export function FootageCamera({ source, loadModels, onSighting, onFailure }: Foo
     return () => {
       open = false;
     };
-  }, [element, loadModels, source]);
+  }, [element, loadTracker, source]);
 
   return <CameraFeed source={source} facing="front" onReady={setElement} onFailure={onFailure} />;
 }

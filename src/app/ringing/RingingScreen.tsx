@@ -116,7 +116,7 @@ export function RingingScreen({ run, onShown, onStart }: RingingScreenProps) {
             {run.label}
           </Text>
         ) : null}
-        <Stakes />
+        <Stakes shown={shown} />
       </Pinned>
       <View style={styles.below} />
     </Screen>

@@ -20,8 +20,13 @@ function earlyFor({ device, mornings }: AppState): string | null {
   return first && rangEarly(first) ? formatTime(first.setTime, device.locale) : null;
 }
 
+interface StakesProps {
+  /** The first frame is up, so the icons may load. */
+  shown: boolean;
+}
+
 /** The time left, and what hangs on it. */
-export function Stakes() {
+export function Stakes({ shown }: StakesProps) {
   const left = useTimeLeft();
   const stake = useAppState(stakeOf);
   const setTime = useAppState(earlyFor);
@@ -31,7 +36,7 @@ export function Stakes() {
       {left === null ? (
         <Chip text="Test alarm · nothing is recorded" />
       ) : (
-        <Chip role="timer" icon="flame" text={`${formatStopwatch(left)} left to ${stake}`} />
+        <Chip role="timer" icon={shown ? 'flame' : null} text={`${formatStopwatch(left)} left to ${stake}`} />
       )}
       {setTime !== null && <Chip text={`Smart Wake · set for ${setTime}`} />}
       {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} />}
