@@ -13,6 +13,7 @@ async function bedtime(platform, alarms = [{}], settings = {}) {
   const source = {
     now: () => world.now,
     monotonic: () => world.monotonic,
+    zone: () => world.zone,
     offsetAt: (instant) => offsetsOf(world.zone)(instant),
     granted: () => world.granted,
     readSleep: () => world.sleep,
@@ -350,6 +351,26 @@ describe('the plan for iOS', () => {
     expect(until(at('07:25')).longestSilence).toBe(0);
   });
 
+  test('leaves a first ring sounding when it comes at the deadline of a ring that the app was playing', async () => {
+    const { ring, until } = await bedtime('ios', [{}, { id: 'b', time: '07:30', ringThroughSilent: false }]);
+    until(at('07:01'));
+    ring.setApp('background');
+    until(at('07:30'));
+    expect(ring.sounding?.source).toBe('system');
+  });
+
+  test('comes back within 30 s of an unreported swipe of an alarm that stood in for the watchdog', async () => {
+    const { ring, until, open, world } = await bedtime('ios', [{ smartWakeMinutes: 30 }]);
+    ring.setApp('closed');
+    until(at('06:59:55'));
+    world.sleep = [{ end: new Date(at('06:59')).toISOString(), stage: 'awake' }];
+    await open();
+    ring.setApp('closed');
+    until(at('07:00:01'));
+    ring.swipeAway(false);
+    expect(until(at('07:05')).longestSilence).toBe(24 * SECOND);
+  });
+
   test('keeps no hold across a restart, whatever the clock says', async () => {
     const { ring, until, change, open } = await bedtime('ios');
     until(at('07:01'));
@@ -358,6 +379,76 @@ describe('the plan for iOS', () => {
     change({ now: at('06:00') });
     await open();
     expect(ring.sounding.level).toBe('full');
+  });
+});
+
+describe.each([
+  ['AlarmKit and notifications', {}, true],
+  ['AlarmKit alone', {}, false],
+  ['notifications alone', { olderIos: true }, true],
+])('on iOS with %s', (_, settings, notifications) => {
+  async function phone(alarms, status = 'closed') {
+    const night = await bedtime('ios', alarms, settings);
+    night.source.granted = (name) => notifications || name === 'alarms';
+    night.ring.permissionsChanged();
+    night.ring.setApp(status);
+    return night;
+  }
+
+  describe.each([
+    ['the zone goes west', { zone: 'America/Los_Angeles' }],
+    ['the zone goes east', { zone: 'Europe/London' }],
+    ['the clock goes back', { now: at('06:05') }],
+    ['the clock goes on', { now: at('09:05') }],
+  ])('when %s during a ring that no code has seen', (_, facts) => {
+    test('opening the app finds the morning, with its first ring and deadline', async () => {
+      const { until, change, open } = await phone();
+      until(at('07:05'));
+      change(facts);
+      const { pending, journal } = await open();
+      expect(pending).toEqual([{ morningId: 'a@2027-01-11T07:00', remainingMs: 25 * MINUTE }]);
+      expect(journal).toMatchObject([{ kind: 'rang', rangAt: at('07:00'), scheduledAt: at('07:00') }]);
+    });
+
+    test('Stop buys 30 s, and the ring ends at its deadline', async () => {
+      const { ring, until, wait, change } = await phone();
+      until(at('07:05'));
+      change(facts);
+      ring.pressStop();
+      expect(wait(25 * MINUTE).longestSilence).toBeLessThanOrEqual(30 * SECOND);
+      expect(wait(6 * HOUR).heard).toBe(0);
+    });
+  });
+
+  test.each([11, 12])('a traveller who opens the app at 04:05 on the %ith keeps their 07:00', async (day) => {
+    const { ring, until, change, open } = await phone();
+    until(at('01:00', day));
+    change({ zone: 'America/Los_Angeles' });
+    until(at('07:05', day));
+    expect((await open()).pending).toEqual([]);
+    expect(until(at('10:00', day)).heard).toBe(0);
+    expect(ring.sounding).not.toBeNull();
+  });
+
+  test.each([
+    [{ date: '2027-01-11' }, 11],
+    [{ date: '2027-01-13' }, 13],
+    [{}, 11],
+  ])('a tick at the set time leaves the first ring of %j to a system that is late', async (alarm, day) => {
+    const { ring, until } = await phone([alarm], 'foreground');
+    ring.change({ mediaVolume: 0 });
+    ring.delayAlerts(SECOND);
+    until(at('07:00:00.500', day));
+    await ring.report();
+    expect(until(at('07:00:20', day)).heard).toBe(19 * SECOND);
+  });
+
+  test('a late first ring is cancelled when the app’s own can be heard', async () => {
+    const { ring, until } = await phone([{ date: '2027-01-11' }], 'foreground');
+    ring.delayAlerts(SECOND);
+    until(at('07:00'));
+    expect(ring.sounding.source).toBe('app');
+    expect(ring.nextRingAt).toBeNull();
   });
 });
 

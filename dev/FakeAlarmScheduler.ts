@@ -127,7 +127,6 @@ export class FakeAlarmScheduler implements AlarmScheduler {
 
   /** Call it after the world's clock or zone changed. */
   timeChanged() {
-    this.system.handset.timeChanges += 1;
     this.whileOn(() => this.system.timeChanged());
     this.hint();
   }
@@ -195,6 +194,11 @@ export class FakeAlarmScheduler implements AlarmScheduler {
 
   redeliver() {
     this.whileOn(() => this.system.redeliver());
+  }
+
+  /** From now on iOS fires each alert this long after its time, so the app's own timer comes first. */
+  delayAlerts(ms: number) {
+    if (this.system instanceof FakeIos) this.system.lag = ms;
   }
 
   failNext(method: Method, { times = 1, when = 'before' }: Partial<Failure> = {}) {

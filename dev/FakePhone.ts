@@ -100,6 +100,7 @@ export class FakePhone {
       {
         now,
         monotonic,
+        zone: () => this.clock.zone,
         offsetAt,
         granted,
         readSleep: () => this.sleepReader.read(),

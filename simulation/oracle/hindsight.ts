@@ -1,5 +1,6 @@
 import { Violation } from './exceptions';
 import { isPending, JUMP_LIMIT, type LiveMorning, MORNING, type Morning, sameSlot, type Slot } from './facts';
+import { leftProof } from './iosLimits';
 import type { AppRecord } from './Observation';
 import { HOUR } from './time';
 import type { World } from './World';
@@ -34,10 +35,11 @@ function slotsInDoubt({ gap, elapsed, now, zone, handset }: World): Slot[] {
   return [...recent, ...near, ...gap.displaced];
 }
 
-/** Takes the app's word for the mornings in doubt, and for the others' time stamps. Says if a morning changed. */
+/** Takes the app's word for the mornings in doubt, and for unproven time stamps. Says if a morning changed. */
 export function settleDoubts(world: World, record: AppRecord): boolean {
   const { gap, elapsed, mornings } = world;
-  const slots = slotsInDoubt(world);
+  const proven = world.pending.filter((morning) => leftProof(world, morning));
+  const slots = slotsInDoubt(world).filter((slot) => !proven.some((morning) => sameSlot(morning, slot)));
   const wasSettled = (morning: Morning) =>
     gap.mornings.some((known) => !isPending(known) && sameMorning(known, morning));
   const inDoubt = (morning: Morning) => slots.some((slot) => sameSlot(slot, morning)) && !wasSettled(morning);
@@ -51,6 +53,7 @@ export function settleDoubts(world: World, record: AppRecord): boolean {
     return { ...recorded, loud, began };
   };
   const revise = (own: LiveMorning): LiveMorning[] => {
+    if (proven.includes(own)) return [own];
     const recorded = record.mornings[position(own)];
     if (inDoubt(own)) return recorded ? [adopt(recorded)] : [];
     return [recorded ? { ...own, rangAt: recorded.rangAt, endedAt: recorded.endedAt } : own];

@@ -74,6 +74,33 @@ const isDisturbed = ({ gap }: World, morning: LiveMorning) =>
         (what === 'clock' || !gap.pending.some((seen) => sameSlot(seen, morning))),
     ));
 
+/** The gap's first ring, then its only change of time, and nothing that wipes the ring's traces or explains them away. */
+function rangBeforeMove(world: World, morning: LiveMorning): boolean {
+  const { gap, now } = world;
+  const [first] = gap.met;
+  if (world.handset.android || gap.moves.length !== 1 || gap.pending.length > 0) return false;
+  if (!first || !sameSlot(first, morning) || gap.displaced.includes(first)) return false;
+  const wiped =
+    world.unreportedSwipeAt >= morning.began || Math.max(gap.bootedAt, gap.permittedAt) > -Infinity;
+  if (wiped || morning.began >= gap.moves[0]!.when) return false;
+  return !setTimesIn(now - HOUR, now, world).some(({ alarmId }) => alarmId === morning.alarmId);
+}
+
+/** An AlarmKit alarm rings on through a change of time, unless the change sets off another. */
+const ringsThroughMove = (world: World, morning: LiveMorning) =>
+  rangBeforeMove(world, morning) &&
+  onAlarmKit(world, morning) &&
+  world.elapsed - morning.began < ALARM_KIT_RING &&
+  world.alarms.filter((alarm) => alarm.enabled && onAlarmKit(world, alarm)).length === 1;
+
+/** iOS is sure to hold proof that this morning rang before the time was changed. */
+export function leftProof(world: World, morning: LiveMorning): boolean {
+  if (!rangBeforeMove(world, morning)) return false;
+  const firstNotification = morning.began + (onAlarmKit(world, morning) ? NOTIFICATION_SOUND : 0);
+  const notified = world.handset.notifications && firstNotification <= world.gap.moves[0]!.when;
+  return notified || ringsThroughMove(world, morning);
+}
+
 /** The mornings that were pending at some time in the last `ms`. */
 const lately = ({ mornings, elapsed }: World, ms: number) =>
   mornings.filter(({ began }) => elapsed - began <= MORNING + ms);
@@ -134,6 +161,7 @@ export function whyIosIsSilent(world: World, onTheDot: boolean): Exception | nul
   if (alarmKitAlone && firedOverAnother(world, loud[0]!, world.elapsed)) return 'ios-close-alarms';
   if (world.attended) return null;
   if (!gap.start.permitted) return 'ios-permission-back';
+  if (pending.some((morning) => ringsThroughMove(world, morning))) return null;
   if (pending.some((morning) => isDisturbed(world, morning))) return 'ios-follows-clock';
   if (pending.some((morning) => isLeftInOldZone(world, morning, morning))) return 'ios-fixed-date';
 

@@ -12,7 +12,7 @@ import { type Moment, type RingState, seenAt, type Steady } from './state';
 /** The two clocks are read one after the other, so they never agree exactly. */
 const JITTER = SECOND;
 /** What a night of network time corrections can add up to. */
-const DRIFT = MINUTE;
+export const DRIFT = MINUTE;
 const JUMP_LIMIT = 3 * HOUR;
 /** Bounds the work after a clock is set years ahead. */
 const LOOK_BACK = 60 * DAY;
@@ -27,10 +27,13 @@ export interface Passage {
   overtaken: string[];
 }
 
+export const hasRebooted = (last: RingState['seen'], moment: Moment): boolean =>
+  moment.boot !== last.boot || moment.monotonic < last.monotonic;
+
 /** Moves the steady timeline on, and aims every alarm again if the clock or the zone changed. */
 export function passTime(draft: RingState, moment: Moment): Passage {
   const last = draft.seen;
-  const rebooted = moment.boot !== last.boot || moment.monotonic < last.monotonic;
+  const rebooted = hasRebooted(last, moment);
   const byClock = moment.now - last.now;
   const elapsed = rebooted ? Math.max(0, byClock) : moment.monotonic - last.monotonic;
   const jump = Math.abs(byClock - elapsed);

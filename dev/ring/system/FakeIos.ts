@@ -4,9 +4,18 @@ import { MINUTE } from '@/domain/time/units';
 import type { Instant } from '@/domain/time/wallClock';
 import type { Obstacle, Readiness } from '@/services/scheduler/AlarmScheduler';
 
-import type { Access, Alert } from '../core/ios/alert';
-import { type AppRing, appRing, AUDIBLE_VOLUME, NOTIFICATION_LIMIT, planIos } from '../core/ios/plan';
+import { offsetsOf } from '../../system/zones';
+import { type Access, type Alert, keyOf } from '../core/ios/alert';
+import {
+  type AppRing,
+  appRing,
+  AUDIBLE_VOLUME,
+  type IosPlan,
+  NOTIFICATION_LIMIT,
+  planIos,
+} from '../core/ios/plan';
 import { type IosState, nextRefire } from '../core/ios/refire';
+import { type Trace, witnessedRing } from '../core/ios/witness';
 import type { RingEvent } from '../core/state';
 import { step } from '../core/step';
 
@@ -40,6 +49,8 @@ export interface IosHeld {
   offset: number;
   alerting: Delivered | null;
   banner: Delivered | null;
+  /** Notification Centre. A repeat replaces its own last delivery. */
+  listed: (Trace & { key: string })[];
   player: AppRing | null;
   /** The app's code has been running since its last step. */
   attending: boolean;
@@ -51,12 +62,16 @@ export const NOTHING_ON_IOS: IosHeld = {
   offset: 0,
   alerting: null,
   banner: null,
+  listed: [],
   player: null,
   attending: false,
 };
 
 /** iOS fires what it was given and starts none of the app's code to do so. Only an intent or the user does. */
 export class FakeIos extends FakeSystem<IosHeld> {
+  /** How long after its time an alert fires. */
+  lag = 0;
+
   private triggers = new TriggerClock(this.world.offsetAt);
 
   get sounding(): Sounding | null {
@@ -105,7 +120,7 @@ export class FakeIos extends FakeSystem<IosHeld> {
     const { queue, alerting, banner } = this.held;
     const soundEnds =
       Math.min(alerting?.until ?? Infinity, banner?.until ?? Infinity) - this.world.monotonic();
-    return Math.min(queue[0]?.at ?? Infinity, this.world.now() + soundEnds);
+    return Math.min((queue[0]?.at ?? Infinity) + this.lag, this.world.now() + soundEnds);
   }
 
   private get access(): Access {
@@ -120,13 +135,22 @@ export class FakeIos extends FakeSystem<IosHeld> {
     return this.handset.app === 'foreground' || this.held.player !== null;
   }
 
-  dispatch(event: RingEvent) {
+  private get traces(): Trace[] {
+    const { alerting, listed } = this.held;
+    if (!alerting || alerting.alert.role === 'close') return listed;
+    return [...listed, { alarmId: alerting.alert.alarm.id, at: null }];
+  }
+
+  /** `answered` is what the system showed until the user's answer took it away. */
+  dispatch(event: RingEvent, answered?: Trace[]) {
     const { handset, held, access, world } = this;
     if (this.dueAt <= world.now()) this.fire();
     if (handset.file === 'unreadable' && handset.app !== 'foreground') return;
 
     const moment = this.moment(access.alarmKit || access.notifications, !held.attending);
-    const state: IosState = step(this.load(moment), event, moment);
+    const before = this.load(moment);
+    const rang = witnessedRing(before, answered ?? this.traces, moment, offsetsOf);
+    const state: IosState = step(rang ? step(before, TICK, rang) : before, event, moment);
     held.player = this.playable(appRing(state));
     const audible = held.player !== null && handset.settings.mediaVolume >= AUDIBLE_VOLUME;
     state.refire = nextRefire(state, event, { ...access, audible });
@@ -134,8 +158,8 @@ export class FakeIos extends FakeSystem<IosHeld> {
 
     const plan = planIos(state, access, world.offsetAt);
     if (plan.notifications.length > NOTIFICATION_LIMIT) throw new Error('iOS holds 64 notifications at most');
-    if (plan.hush) held.alerting = held.banner = null;
-    this.hold([...this.queued(plan.alarms, 'alarmKit'), ...this.queued(plan.notifications, 'notifications')]);
+    if (plan.hush) this.clearAlerts();
+    this.arm(plan);
     held.attending = this.running;
     this.setTimer(this.running ? plan.tickInMs : null);
     if (plan.readSleep && this.running) this.readSleep();
@@ -164,17 +188,21 @@ export class FakeIos extends FakeSystem<IosHeld> {
 
   conditionsChanged() {
     if (!this.access.alarmKit) this.held.alerting = null;
-    if (!this.access.notifications) this.held.banner = null;
+    if (!this.access.notifications) {
+      this.held.banner = null;
+      this.held.listed = [];
+    }
     if (this.running) this.dispatch(TICK);
   }
 
   swipeAway(reported: boolean) {
-    const { held, handset } = this;
+    const { held, handset, traces } = this;
     const swiped = (held.alerting ?? held.banner)?.alert;
-    held.alerting = held.banner = null;
+    // At worst, a swipe that isn't reported leaves no trace.
+    this.clearAlerts();
     if (!swiped || swiped.role === 'close' || !reported) return;
     handset.lastDelivery = 'dismissal';
-    this.dispatch({ kind: 'dismissed' });
+    this.dispatch({ kind: 'dismissed' }, traces);
     if (handset.file === 'unreadable') {
       const via = this.access.alarmKit ? 'alarmKit' : 'notifications';
       const trigger = { kind: 'instant', at: this.world.now() + REFIRE_DELAY } as const;
@@ -193,7 +221,7 @@ export class FakeIos extends FakeSystem<IosHeld> {
 
   powerOff() {
     this.endProcess();
-    this.held.alerting = this.held.banner = null;
+    this.clearAlerts();
   }
 
   powerOn() {
@@ -219,7 +247,7 @@ export class FakeIos extends FakeSystem<IosHeld> {
 
     const firing = this.triggers.after(now);
     for (const due of held.queue) {
-      if (due.at > now) break;
+      if (due.at + this.lag > now) break;
       const { alert, via } = due;
       due.at = firing(alert.trigger);
       if (!access[via]) continue;
@@ -230,9 +258,37 @@ export class FakeIos extends FakeSystem<IosHeld> {
         held.alerting = { alert, until: monotonic + ALARM_RINGS_FOR, mute: mute || held.alerting !== null };
       } else if (!handset.settings.doNotDisturb) {
         held.banner = { alert, until: monotonic + SOUND_LENGTH, mute };
+        if (!mute) this.list(alert);
       }
     }
     this.hold(held.queue);
+  }
+
+  private list(alert: Alert) {
+    const { held, world } = this;
+    const key = keyOf(alert);
+    held.listed = [
+      ...held.listed.filter((each) => each.key !== key),
+      { key, alarmId: alert.alarm.id, at: world.now() },
+    ];
+  }
+
+  private clearAlerts() {
+    this.held.alerting = this.held.banner = null;
+    this.held.listed = [];
+  }
+
+  /** An alert that is late is cancelled like any other, unless the plan still names it. */
+  private arm({ alarms, notifications, due }: IosPlan) {
+    const now = this.world.now();
+    const isNamed = (key: string) =>
+      [...alarms, ...notifications, ...due].some((alert) => keyOf(alert) === key);
+    const late = this.held.queue.filter(({ alert, at }) => at <= now && isNamed(keyOf(alert)));
+    const planned = [...this.queued(alarms, 'alarmKit'), ...this.queued(notifications, 'notifications')];
+    this.hold([
+      ...late,
+      ...planned.filter(({ alert }) => !late.some((each) => keyOf(each.alert) === keyOf(alert))),
+    ]);
   }
 
   private queued(alerts: Alert[], via: keyof Access): Queued[] {

@@ -19,8 +19,6 @@ export interface Handset {
   app: AppStatus;
   on: boolean;
   boots: number;
-  /** Stands in for the zone's name. */
-  timeChanges: number;
   settings: RingSettings;
   /** When the running process's timer fires, in monotonic time. */
   tickAt: number | null;
@@ -32,7 +30,6 @@ export const newHandset = (): Handset => ({
   app: 'closed',
   on: true,
   boots: 0,
-  timeChanges: 0,
   settings: DEFAULT_SETTINGS,
   tickAt: null,
   lastDelivery: null,
@@ -90,7 +87,7 @@ export abstract class FakeSystem<Held> {
       now: world.now(),
       monotonic: world.monotonic(),
       boot: String(handset.boots),
-      zone: String(handset.timeChanges),
+      zone: world.zone(),
       offsetAt: world.offsetAt,
       permitted,
       unattended,

@@ -9,6 +9,7 @@ export type RingPlatform = 'ios' | 'android';
 export interface RingWorld {
   now: () => Instant;
   monotonic: () => number;
+  zone: () => string;
   offsetAt: OffsetAt;
   granted: (name: 'alarms' | 'notifications') => boolean;
   /** What the health store would return now: nothing when it is denied, locked or late. */

@@ -81,6 +81,13 @@ function moveAround(today: string): fc.Arbitrary<Move> {
   const just = (event: RingEvent) => fc.constant({ event });
   const flag = fc.boolean();
   const mostly = between(0, 4).map(Boolean);
+  const traces = fc.array(
+    fc.record({
+      alarmId: fc.constantFrom('a', 'b', 'c'),
+      delivered: fc.constantFrom(undefined, 0, 10 * MINUTE, DAY),
+    }),
+    { maxLength: 5 },
+  );
 
   const world = fc.oneof(
     often(16, fc.constant({ wait: NEXT_TICK })),
@@ -91,6 +98,15 @@ function moveAround(today: string): fc.Arbitrary<Move> {
     often(1, fc.record({ setClock: between(-3 * DAY, 3 * DAY) })),
     often(2, fc.record({ wait: fc.constantFrom(0, 6 * HOUR), zone: fc.constantFrom(...ZONES) })),
     often(2, fc.record({ wait: fc.constantFrom(0, 5 * MINUTE, 9 * HOUR), reboot: fc.constant(true) })),
+    often(2, fc.record({ wait: between(0, 9 * HOUR), zone: fc.constantFrom(...ZONES), traces })),
+    often(
+      2,
+      fc.record({
+        wait: between(0, 9 * HOUR),
+        setClock: fc.constantFrom(-DAY, -HOUR, -3 * MINUTE, 2 * HOUR, DAY),
+        traces,
+      }),
+    ),
     often(2, fc.record({ permitted: mostly })),
     often(
       6,

@@ -3,7 +3,7 @@ import { WEEKDAYS } from '@/domain/time/calendar';
 
 import { offsetsOf } from '../../system/zones';
 import { planAndroid } from '../core/androidPlan';
-import type { Alert } from '../core/ios/alert';
+import { type Alert, keyOf } from '../core/ios/alert';
 import { appRing, planIos } from '../core/ios/plan';
 import { nextRefire, type Refire } from '../core/ios/refire';
 import { reportOf } from '../core/ring';
@@ -13,16 +13,6 @@ import { play, type Script } from './script';
 import { WRITTEN_CASES } from './written';
 
 const GENERATED = 2000;
-
-function keyOf({ role, alarm, trigger }: Alert): string {
-  const when =
-    trigger.kind === 'weekly'
-      ? `${trigger.timeOfDay} ${trigger.days.join('')}`
-      : trigger.kind === 'once'
-        ? trigger.local
-        : trigger.at;
-  return `${role} ${alarm.id} ${trigger.kind} ${when}`;
-}
 
 /** A step can plan a hundred alerts, so they are compared by count and by the FNV-1a hash of their keys. */
 function digest(alerts: Alert[]): string {
@@ -39,7 +29,7 @@ function sequenceOf(script: Script) {
   return {
     name: script.name,
     recovering: script.recovering ?? false,
-    steps: steps.map(({ moment: { offsetAt, ...moment }, event, conditions, state }) => {
+    steps: steps.map(({ moment: { offsetAt, ...moment }, event, conditions, evidence, state }) => {
       const { pending, test } = reportOf(state);
       refire = nextRefire({ ...state, refire }, event, conditions);
       const plan = planIos({ ...state, refire }, conditions, offsetAt);
@@ -47,11 +37,18 @@ function sequenceOf(script: Script) {
         ...plan,
         alarms: digest(plan.alarms),
         notifications: digest(plan.notifications),
+        due: digest(plan.due),
         refire,
         appRing: appRing(state),
       };
       const report = { pending, test, sequence: state.sequence };
-      return { moment, event, conditions, expect: { report, plan: planAndroid(state, conditions), ios } };
+      return {
+        moment,
+        event,
+        conditions,
+        evidence,
+        expect: { report, plan: planAndroid(state, conditions), ios },
+      };
     }),
     state: steps.at(-1)?.state,
   };

@@ -3,8 +3,16 @@ import type { RingResult } from '@/services/scheduler/AlarmScheduler';
 import { offsetsOf } from '../../system/zones';
 import type { AndroidConditions } from '../core/androidPlan';
 import type { IosConditions } from '../core/ios/refire';
+import { type Trace, witnessedRing } from '../core/ios/witness';
 import { nextTickIn } from '../core/ring';
-import { emptyState, type Moment, type RingEvent, type RingState, type SleepEnd } from '../core/state';
+import {
+  emptyState,
+  type Moment,
+  type RingEvent,
+  type RingState,
+  seenAt,
+  type SleepEnd,
+} from '../core/state';
 import { step } from '../core/step';
 
 export type Conditions = AndroidConditions & IosConditions;
@@ -21,6 +29,8 @@ export interface Move {
   permitted?: boolean;
   conditions?: Partial<Conditions>;
   unattended?: boolean;
+  /** What iOS shows of its rings. A notification has a date: an ISO instant, or so long before the wait ended. */
+  traces?: { alarmId: string; delivered?: number | string }[];
 
   event?: RingEvent;
   /** Events that name the oldest pending morning. */
@@ -41,6 +51,8 @@ export interface Step {
   moment: Moment;
   event: RingEvent;
   conditions: Conditions;
+  /** On the first step of a move with traces. If they prove a ring, this step is the tick at its moment. */
+  evidence?: { traces: Trace[]; moment: Moment; proves: RingState['seen'] | null };
   state: RingState;
 }
 
@@ -74,9 +86,13 @@ export function play({ start, zone = 'America/New_York', recovering = false, mov
   const spanTo = (target: number | string = 0) =>
     typeof target === 'number' ? target : Date.parse(target) - now;
 
-  return moves.map((move) => {
+  return moves.flatMap((move) => {
     const waited = move.wait === NEXT_TICK ? ((state && nextTickIn(state)) ?? 0) : spanTo(move.wait);
     now += waited;
+    const traces = move.traces?.map(({ alarmId, delivered }) => ({
+      alarmId,
+      at: typeof delivered === 'number' ? now - delivered : delivered ? Date.parse(delivered) : null,
+    }));
     now += spanTo(move.setClock);
     monotonic = move.reboot ? 20_000 : monotonic + waited;
     boots += move.reboot ? 1 : 0;
@@ -95,8 +111,15 @@ export function play({ start, zone = 'America/New_York', recovering = false, mov
       unattended,
     };
     state ??= emptyState(moment, recovering);
+    const steps: Step[] = [];
+    const rang = witnessedRing(state, traces ?? [], moment, offsetsOf);
+    const evidence = traces && { traces, moment, proves: rang && seenAt(rang) };
+    if (rang) {
+      state = step(state, { kind: 'tick' }, rang);
+      steps.push({ moment: rang, event: { kind: 'tick' }, conditions, evidence, state });
+    }
     const event = eventOf(move, state, now);
     state = step(state, event, moment);
-    return { moment, event, conditions, state };
+    return [...steps, { moment, event, conditions, evidence: rang ? undefined : evidence, state }];
   });
 }

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@/domain/time/units';
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time/units';
 import type { SystemAlarm } from '@/services/scheduler/AlarmScheduler';
 
 import { sampleAlarm } from '../sampleAlarm';
@@ -24,7 +24,118 @@ const TUESDAY = '01-12T12:00:00';
 const smart = arm({ smartWakeMinutes: 45 });
 const awakeAt = (time: string): Move => ({ wait: monday(time), sleep: [{ endedAgo: 0, stage: 'awake' }] });
 
+const WEST = { zone: 'America/Los_Angeles' };
+const EAST = { zone: 'Europe/London' };
+const ALERTING = [{ alarmId: 'a' }];
+const notifiedAt = (time: string) => [{ alarmId: 'a', delivered: monday(time) }];
+const fivePast: Move = { wait: monday('07:05'), unattended: true };
+
+const CHANGES: [name: string, change: Move, next: string][] = [
+  ['a zone further west', WEST, '01-12T15:00:00'],
+  ['a zone further east', EAST, '01-12T07:00:00'],
+  ['a clock set back', { setClock: -HOUR }, TUESDAY],
+  ['a clock set on', { setClock: 2 * HOUR }, TUESDAY],
+];
+
+const WITNESS_CASES: WrittenCase[] = [
+  ...CHANGES.flatMap(([name, change, next]) =>
+    Object.entries({ 'an alerting alarm': ALERTING, 'a notification': notifiedAt('07:04') }).map(
+      ([trace, traces]) => ({
+        name: `${trace} keeps an unseen morning through ${name}`,
+        start,
+        moves: [arm(), { ...fivePast, ...change, traces }, { wait: MINUTE, settle: 'won' as const }],
+        journal: [RANG, 'won a@2027-01-11T07:00 after 360 s'],
+        next,
+      }),
+    ),
+  ),
+  {
+    name: 'a traveller with no trace of a ring keeps the set time',
+    start,
+    moves: [arm(), { ...fivePast, ...WEST, traces: [] }],
+    journal: [],
+    next: '01-11T15:00:00',
+  },
+  {
+    name: 'neither an older notification nor another alarm proves a ring',
+    start,
+    moves: [arm(), { ...fivePast, ...WEST, traces: [...notifiedAt('06:59'), { alarmId: 'b' }] }],
+    journal: [],
+    next: '01-11T15:00:00',
+  },
+  {
+    name: 'a trace proves nothing across a restart',
+    start,
+    moves: [arm(), { ...fivePast, ...WEST, reboot: true, traces: ALERTING }],
+    journal: [],
+    next: '01-11T15:00:00',
+  },
+  {
+    name: 'a ring that either clock accounts for gets the later deadline',
+    start,
+    moves: [arm(), { ...fivePast, setClock: -3 * MINUTE, traces: ALERTING }, { settle: 'won' }],
+    journal: [RANG, 'won a@2027-01-11T07:00 after 120 s'],
+    next: TUESDAY,
+  },
+  {
+    name: 'a notification from the future shows that the date went back after the ring',
+    start,
+    moves: [arm(), { ...fivePast, setClock: -DAY, traces: notifiedAt('07:04'), settle: 'won' }],
+    journal: [RANG, 'won a@2027-01-11T07:00 after 300 s'],
+    next: TUESDAY,
+  },
+  {
+    name: 'a day that the date line repeats does not use up the next one',
+    start: '2027-01-11T12:00+14:00',
+    zone: 'Pacific/Kiritimati',
+    moves: [
+      arm(),
+      {
+        wait: '2027-01-11T07:05-10:00',
+        zone: 'Pacific/Honolulu',
+        unattended: true,
+        traces: [...ALERTING, { alarmId: 'a', delivered: 0 }],
+      },
+    ],
+    journal: [],
+    next: '01-12T17:00:00',
+  },
+  {
+    name: 'a set time that the zone jumped over after a proven ring is not a lost morning',
+    start: monday('00:00'),
+    moves: [arm(), arm({ id: 'b', time: '08:00' }), { ...fivePast, ...EAST, traces: ALERTING }],
+    journal: [RANG, 'clockChange b 2027-01-11'],
+    next: '01-12T07:00:00',
+  },
+];
+
 export const WRITTEN_CASES: WrittenCase[] = [
+  ...WITNESS_CASES,
+  {
+    name: 'a morning begins at the deadline of another, as the app’s own ring stops',
+    start,
+    moves: [
+      arm(),
+      arm({ id: 'b', time: '07:30' }),
+      atSeven,
+      { wait: monday('07:29:50'), conditions: { audible: true } },
+      { wait: monday('07:30'), conditions: { audible: false } },
+    ],
+    journal: [RANG, 'lost a@2027-01-11T07:00 after 1800 s', 'rang b@2027-01-11T07:30 01-11T12:30:00'],
+    next: TUESDAY,
+  },
+  {
+    name: 'a one-off rings once through ticks just after its set time',
+    start,
+    moves: [
+      arm({ date: '2027-01-11' }),
+      { wait: monday('07:00:00.004') },
+      { wait: SECOND },
+      { wait: 24 * SECOND },
+    ],
+    journal: [RANG],
+    next: null,
+  },
   {
     name: 'a morning is won with a millisecond to spare',
     start,

@@ -20,6 +20,16 @@ export interface Alert {
   trigger: Trigger;
 }
 
+export function keyOf({ role, alarm, trigger }: Alert): string {
+  const when =
+    trigger.kind === 'weekly'
+      ? `${trigger.timeOfDay} ${trigger.days.join('')}`
+      : trigger.kind === 'once'
+        ? trigger.local
+        : trigger.at;
+  return `${role} ${alarm.id} ${trigger.kind} ${when}`;
+}
+
 export interface Access {
   /** iOS is 26.1 or later, and the user allows alarms. */
   alarmKit: boolean;

@@ -26,6 +26,8 @@ export const AUDIBLE_VOLUME = 0.3;
 export interface IosPlan {
   alarms: Alert[];
   notifications: Alert[];
+  /** First rings that have just come due. The system may be late with one, so it is neither cancelled nor added. */
+  due: Alert[];
   /** Whatever the system is ringing now is to be stopped. */
   hush: boolean;
   readSleep: boolean;
@@ -75,7 +77,8 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
     const ownSetTime = upcoming.find((morning) => onAlarmKit(morning) && addsNothing(state, morning))?.next
       .at;
     if (alarmKit) alarms.push(...refireAlarms(state, ring, refire, loud[0]?.next.at ?? null, ownSetTime));
-    notifications.push(...refireNotifications(state, ring, refire, alarmKit));
+    const nextAlarm = alarmKit ? upcoming.find(onAlarmKit)?.next.at : undefined;
+    notifications.push(...refireNotifications(state, ring, refire, alarmKit, nextAlarm));
     if (alarmKit && tickInMs !== null)
       tickInMs = Math.min(tickInMs, refire.at + RESTART_AFTER - state.steady);
   }
@@ -84,13 +87,28 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
     ...chains(mornings, ring ? instantOf(state, ring.endsAt) : now, room, localNow, offsetAt),
   );
 
+  const hush = !refire || refire.at > state.steady;
   return {
     alarms,
     notifications: access.notifications ? notifications.slice(0, NOTIFICATION_LIMIT) : [],
-    hush: !refire || refire.at > state.steady,
+    due: hush ? [] : justDue(state, offsetAt),
+    hush,
     readSleep: wantsSleep(state),
     tickInMs,
   };
+}
+
+/** A single date was armed in one of two ways, depending on how far ahead it was. */
+function justDue(state: RingState, offsetAt: OffsetAt): Alert[] {
+  return state.pending
+    .filter(({ startedAt }) => state.steady - startedAt < RESTART_AFTER)
+    .flatMap(({ alarm, startedAt }): Alert[] => {
+      const at = Math.floor(instantOf(state, startedAt) / MINUTE) * MINUTE;
+      return [
+        { role: 'ring', alarm, trigger: { kind: 'once', local: at + offsetAt(at) * MINUTE } },
+        { role: 'ring', alarm, trigger: { kind: 'instant', at } },
+      ];
+    });
 }
 
 /** Smart Wake rang it early, and it will still be pending at its set time. */
@@ -144,7 +162,13 @@ function refireAlarms(
 }
 
 /** One every 30 s, the last ending with the deadline. They also back AlarmKit up, which may not report a swipe. */
-function refireNotifications(state: RingState, ring: Ring, refire: Refire, alarmKit: boolean): Alert[] {
+function refireNotifications(
+  state: RingState,
+  ring: Ring,
+  refire: Refire,
+  alarmKit: boolean,
+  nextAlarm: Instant = Infinity,
+): Alert[] {
   const { now } = state.seen;
   const start = instantOf(state, refire.at);
   const end = instantOf(state, ring.endsAt);
@@ -155,7 +179,8 @@ function refireNotifications(state: RingState, ring: Ring, refire: Refire, alarm
     if (start > now) alerts.push(alertAt('refire', ring, start));
     if (start > end - REFIRE_DELAY) alerts.push(alertAt('close', ring, end));
   }
-  const after = refire.cause === 'watchdog' ? start : now;
+  // A set time that comes before the watchdog stands in for it, and can be swiped away too.
+  const after = refire.cause === 'watchdog' ? Math.min(start, nextAlarm) : now;
   for (let slot = Math.ceil((end - after) / REFIRE_DELAY) - 1; slot > 0; slot--) {
     const at = end - slot * REFIRE_DELAY;
     if (!leads || at !== start) alerts.push(alertAt('refire', ring, at));

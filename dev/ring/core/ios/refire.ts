@@ -54,6 +54,10 @@ export function nextRefire(state: IosState, event: RingEvent, conditions: IosCon
     return { cause: 'dismissal', at: awaited?.at ?? steady + delay };
   }
   if (event.kind === 'refire' || event.kind === 'left') return soon;
+  // A watchdog left by a ring that has just ended must not hush the first ring of the next.
+  if (awaited?.cause === 'watchdog' && awaited.at - steady < REFIRE_DELAY) {
+    if (state.pending[0]?.startedAt === steady && !beganOffTime(state)) return { cause: 'due', at: steady };
+  }
   if (awaited)
     return awaited.cause === 'dismissal' && ring.joinedAt <= awaited.at - REFIRE_DELAY ? awaited : soon;
 
