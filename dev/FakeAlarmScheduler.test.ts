@@ -371,6 +371,15 @@ describe('the plan for iOS', () => {
     expect(until(at('07:05')).longestSilence).toBe(24 * SECOND);
   });
 
+  test('rings for 30 minutes on the day after an early ring that was left unanswered', async () => {
+    const { ring, until, world } = await bedtime('ios', [{ smartWakeMinutes: 30 }]);
+    world.sleep = [{ end: new Date(at('06:55')).toISOString(), stage: 'awake' }];
+    until(at('06:56'));
+    ring.setApp('closed');
+    until(at('07:25'));
+    expect(until(at('08:00', 12)).heard).toBe(30 * MINUTE);
+  });
+
   test('keeps no hold across a restart, whatever the clock says', async () => {
     const { ring, until, change, open } = await bedtime('ios');
     until(at('07:01'));

@@ -68,14 +68,15 @@ export function planIos(state: IosState, access: Access, offsetAt: OffsetAt): Io
   const mornings = upcoming.filter((morning) => !addsNothing(state, morning));
   const loud = mornings.filter(onAlarmKit);
   alarms.push(...loud.flatMap((morning) => secondHalves(morning, loud, localNow)));
+  const early = upcoming.filter((morning) => onAlarmKit(morning) && addsNothing(state, morning));
+  alarms.push(...early.flatMap((morning) => secondHalves(morning, [...loud, ...early], localNow, true)));
 
   const ring = currentRing(state) ?? testRing(state);
   const { refire } = state;
   let tickInMs = nextTickIn(state);
   if (ring && refire) {
     const alarmKit = usesAlarmKit(ring.throughSilent, access);
-    const ownSetTime = upcoming.find((morning) => onAlarmKit(morning) && addsNothing(state, morning))?.next
-      .at;
+    const ownSetTime = early[0]?.next.at;
     if (alarmKit) alarms.push(...refireAlarms(state, ring, refire, loud[0]?.next.at ?? null, ownSetTime));
     const nextAlarm = alarmKit ? upcoming.find(onAlarmKit)?.next.at : undefined;
     notifications.push(...refireNotifications(state, ring, refire, alarmKit, nextAlarm));

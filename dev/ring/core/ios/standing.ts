@@ -124,9 +124,14 @@ function joins({ alarm, next }: Upcoming, begins: Local): boolean {
 /**
  * The AlarmKit alarms that take over halfway through an unanswered morning. None is a fixed instant, which after a
  * flight would ring in the night. An alarm that fires over a ringing one can mute both, so a morning that one of
- * the `loud` alarms joins gets none.
+ * the `loud` alarms joins gets none. With `laterOnly` nor does the next, which has re-fires of its own.
  */
-export function secondHalves(morning: Upcoming, loud: readonly Upcoming[], localNow: Local): Alert[] {
+export function secondHalves(
+  morning: Upcoming,
+  loud: readonly Upcoming[],
+  localNow: Local,
+  laterOnly = false,
+): Alert[] {
   const { alarm, next, local, repeating } = morning;
   const first = localOf(next);
   // Daylight saving can bring two set times together that the clock keeps apart.
@@ -134,7 +139,7 @@ export function secondHalves(morning: Upcoming, loud: readonly Upcoming[], local
     (other) => other.next.at > next.at && other.next.at < next.at + MORNING_LENGTH,
   );
   const isAlone = (begins: Local) =>
-    !(begins === first && nextIsJoined) && !loud.some((other) => joins(other, begins));
+    !(begins === first && (nextIsJoined || laterOnly)) && !loud.some((other) => joins(other, begins));
 
   const triggers: Trigger[] = [];
   const start = first + ALARM_KIT_RING;
