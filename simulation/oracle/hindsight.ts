@@ -32,7 +32,13 @@ function slotsInDoubt({ gap, elapsed, now, zone, handset }: World): Slot[] {
     return [...recent, ...gap.met.filter(({ reading }) => now - zone.clock(reading) < JUMP_LIMIT)];
   }
   const near = gap.met.filter(({ when }) => elapsed - when < reach && (clockSet || when <= lastMove));
-  return [...recent, ...near, ...gap.displaced];
+  // A set time that added nothing to an early ring is a second morning if the time had gone back before it came.
+  const absorbed = gap.met.filter(
+    (met) =>
+      gap.pending.some((morning) => sameSlot(morning, met) && met.when < morning.began + MORNING) &&
+      gap.moves.some(({ when, by }) => by < 0 && when >= met.when),
+  );
+  return [...recent, ...near, ...absorbed, ...gap.displaced];
 }
 
 /** Takes the app's word for the mornings in doubt, and for unproven time stamps. Says if a morning changed. */
