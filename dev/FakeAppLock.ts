@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { type LockConfig, lockInForce, type LockSpan, lockSpan } from '@/domain/pro/bedtimeLock';
 import { type Instant, type OffsetAt, toIso } from '@/domain/time/wallClock';
 import type { AppLock } from '@/services/appLock/AppLock';
@@ -30,18 +32,23 @@ const selectionToken = (apps: readonly DistractingAppId[]): string | null => app
 
 const appsIn = (token: string | null) => ALL_APPS.filter((id) => token?.split(',').includes(id));
 
-/** Ends a morning's lock at its deadline, if Smart Wake has made that sooner than was planned. */
+/**
+ * Ties each pending morning's lock to its deadline and drops those of mornings that are over, so that no change of
+ * clock or zone can prolong one or bring it back. A lock that ends at an instant is one whose morning has rung.
+ */
 export const shortened = (
   locks: readonly LockConfig[],
-  morningId: string,
-  deadline: Instant,
+  deadlines: Record<string, Instant>,
   offsetAt: OffsetAt,
 ) =>
-  locks.map((lock) =>
-    morningId.endsWith(`@${lock.endAt}`) && deadline < lockSpan(lock, offsetAt).end
-      ? { ...lock, endAt: toIso(deadline) }
-      : lock,
-  );
+  locks.flatMap((lock) => {
+    const hasRung = lock.endAt.endsWith('Z');
+    const ends = Object.entries(deadlines).flatMap(([id, deadline]) =>
+      hasRung || id.endsWith(`@${lock.endAt}`) ? deadline : [],
+    );
+    if (ends.length === 0) return hasRung ? [] : lock;
+    return { ...lock, endAt: toIso(Math.min(Math.max(...ends), lockSpan(lock, offsetAt).end)) };
+  });
 
 export class FakeAppLock implements AppLock {
   available: boolean;
@@ -77,10 +84,10 @@ export class FakeAppLock implements AppLock {
     this.locks = locks;
   }
 
-  /** Android's ring calls this, since it can ring early with the app closed. */
-  endBy(morningId: string, deadline: Instant): void {
-    const locks = shortened(this.locks, morningId, deadline, this.clock.offsetAt);
-    if (locks.some((lock, index) => lock !== this.locks[index])) this.locks = locks;
+  /** Android's ring calls this with every pending morning's deadline, since it runs with the app closed. */
+  endBy(deadlines: Record<string, Instant>): void {
+    const locks = shortened(this.locks, deadlines, this.clock.offsetAt);
+    if (!isEqual(locks, this.locks)) this.locks = locks;
   }
 
   isShielded(app: DistractingAppId): boolean {

@@ -104,7 +104,7 @@ export class FakePhone {
         offsetAt,
         granted,
         readSleep: () => this.sleepReader.read(),
-        endLockBy: (morningId, deadline) => this.appLock.endBy(morningId, deadline),
+        endLocksBy: (deadlines) => this.appLock.endBy(deadlines),
         showEarlyRings: (rings) => this.widgets.showEarlyRings(rings),
         afterStopIntent: () => this.widgets.syncActivities(true),
       },

@@ -62,7 +62,8 @@ export function checkLock(world: World, { lockedFor }: Outlook, memory: Memory, 
   } else if (planned.length === 0) throw new Violation('Lock in force with no morning to wait for');
   // A set time that couldn't ring has no morning, and its lock lifts when the deadline would have come.
   else if (planned.every((slot) => morningsOf(slot).length > 0)) {
-    if (!world.surprises.has('widget-time-moved')) throw new Violation('Lock outlives its morning');
+    if (world.handset.android || !world.surprises.has('widget-time-moved'))
+      throw new Violation('Lock outlives its morning');
     world.excuses.use('lock-time-moved', memory);
   }
 }

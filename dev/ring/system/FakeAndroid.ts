@@ -89,9 +89,11 @@ export class FakeAndroid extends FakeSystem<AndroidHeld> {
     held.notificationShown = plan.ring !== null;
     this.keepVolume();
     this.setTimer(plan.ring || handset.app === 'foreground' ? plan.tickInMs : null);
-    for (const morning of state.pending) {
-      this.world.endLockBy?.(morning.morningId, instantOf(state, deadlineOf(morning)));
-    }
+    this.world.endLocksBy?.(
+      Object.fromEntries(
+        state.pending.map((morning) => [morning.morningId, instantOf(state, deadlineOf(morning))]),
+      ),
+    );
     this.tellWidgets(state);
     if (plan.readSleep) this.readSleep();
   }

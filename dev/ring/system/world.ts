@@ -15,7 +15,7 @@ export interface RingWorld {
   /** What the health store would return now: nothing when it is denied, locked or late. */
   readSleep: () => SleepSample[];
   /** Android's ring tells the bedtime lock of each pending morning's deadline. */
-  endLockBy?: (morningId: string, deadline: Instant) => void;
+  endLocksBy?: (deadlines: Record<string, Instant>) => void;
   /** And the widgets, of those that Smart Wake began. */
   showEarlyRings?: (rings: EarlyRing[]) => void;
   /** AlarmKit's Stop intent ends by bringing the live activities up to date. */
