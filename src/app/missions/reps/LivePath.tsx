@@ -17,8 +17,11 @@ export function LivePath({ session, outline, color, width }: LivePathProps) {
   const path = useRef<Path>(null);
 
   useEffect(() => {
+    let drawn: string | undefined;
     const draw = (state: RepState) => {
       const d = outline(state) || NOTHING;
+      if (d === drawn) return;
+      drawn = d;
       // react-native-svg reads the props themselves on a phone, and their `style` in a browser.
       const props = { d, style: { d } };
       path.current?.setNativeProps(props);
