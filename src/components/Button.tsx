@@ -1,8 +1,9 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -43,11 +44,7 @@ export function Button({
       style={[styles.button, fill && [styles.filled, { backgroundColor: fill }], style]}
     >
       <View style={styles.line}>
-        {busy ? (
-          <ActivityIndicator aria-label="Working" color={ink} />
-        ) : (
-          icon && <Icon inline name={icon} color={ink} />
-        )}
+        {busy ? <Spinner color={ink} /> : icon && <Icon inline name={icon} color={ink} />}
         <Text
           preset={subtitle ? 'heading' : 'strong'}
           size={fill ? undefined : 15}

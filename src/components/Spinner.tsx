@@ -1,0 +1,5 @@
+import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+
+export const Spinner = (props: ActivityIndicatorProps) => (
+  <ActivityIndicator aria-label="Working" {...props} />
+);
