@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { type Alarm, type AlarmDraft, alarmSchema } from '@/domain/alarms/alarm';
+import { toAlertWords } from '@/domain/alarms/alertWords';
 import { soundFor } from '@/domain/alarms/sounds';
 import { describeMission } from '@/domain/missions/missions';
 import { asEntitled } from '@/domain/pro/entitlement';
@@ -32,8 +33,7 @@ export function toSystemAlarm(
     sound: soundFor(alarm.sound).id,
     ringThroughSilent: alarm.ringThroughSilent,
     smartWakeMinutes: alarm.smartWakeMinutes,
-    title: alarm.label || 'Win your morning',
-    body: `${describeMission(alarm)} to stop the ring`,
+    ...toAlertWords({ label: alarm.label, mission: describeMission(alarm) }),
     backup: backupOf(stored),
   };
 }
