@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { launch } from '@/app/launch';
 import { phoneAppLock } from '@/services/appLock/phoneAppLock';
 import { phoneBilling } from '@/services/billing/phoneBilling';
 import { phoneClock } from '@/services/clock/phoneClock';
@@ -34,6 +35,9 @@ const services: Services = {
   widgets: phoneWidgets,
 };
 
+// It asks what is ringing while React starts, and outlives an Android activity.
+const launched = launch(services);
+
 registerRootComponent(() =>
-  createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, createElement(App, { services })),
+  createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, createElement(App, launched)),
 );

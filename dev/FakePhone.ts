@@ -18,6 +18,7 @@ import { type Disk, FakeStorage } from './FakeStorage';
 import { FakeWidgets, type SavedWidgets } from './FakeWidgets';
 import { AppProcess, type CallKind, type Trap } from './system/AppProcess';
 import { inspect, type Inspection } from './system/inspect';
+import { once } from './system/once';
 import { instantOf } from './system/zones';
 
 /** All of a phone but its disk. */
@@ -60,21 +61,19 @@ const STORE_ALONE: AppHost = {
 export class FakePhone {
   readonly platform: Device['platform'];
   readonly appLock: FakeAppLock;
-  readonly billing: FakeBillingService;
   readonly clock: FakeClock;
   readonly device: FakeDevice;
-  readonly feedback = new FakeFeedback();
   readonly permissions: FakePermissions;
   readonly scheduler: FakeAlarmScheduler;
-  readonly sleepReader: FakeSleepReader;
-  readonly storage: FakeStorage;
-  readonly widgets: FakeWidgets;
 
   /** Null while the app is closed. */
   app: AppProcess | null = null;
   on: boolean;
   locked = false;
   trap: Trap | null = null;
+
+  /** The fakes that the app's first frame doesn't touch. */
+  private readonly afterLaunch;
 
   constructor(
     start: PhoneStart,
@@ -88,13 +87,9 @@ export class FakePhone {
       this.scheduler.permissionsChanged(),
     );
     const { granted } = this.permissions;
-    const canReadSleep = () => granted('health') && !(platform === 'ios' && this.locked);
 
     this.appLock = new FakeAppLock(clock, () => granted('screenTime'), start.appLock);
-    this.billing = new FakeBillingService(clock, start.billing);
     this.device = new FakeDevice(platform, start.device);
-    this.sleepReader = new FakeSleepReader(clock, canReadSleep, start.sleep);
-    this.storage = new FakeStorage(clock, platform, start.disk);
     this.scheduler = new FakeAlarmScheduler(
       platform,
       {
@@ -110,15 +105,44 @@ export class FakePhone {
       },
       start.scheduler,
     );
-    this.widgets = new FakeWidgets(
-      { now, offsetAt, platform: () => platform, inForeground: () => this.app?.inFront ?? false },
-      start.widgets,
-    );
+    this.afterLaunch = once(() => ({
+      billing: new FakeBillingService(clock, start.billing),
+      feedback: new FakeFeedback(),
+      sleepReader: new FakeSleepReader(
+        clock,
+        () => granted('health') && !(platform === 'ios' && this.locked),
+        start.sleep,
+      ),
+      storage: new FakeStorage(clock, platform, start.disk),
+      widgets: new FakeWidgets(
+        { now, offsetAt, platform: () => platform, inForeground: () => this.app?.inFront ?? false },
+        start.widgets,
+      ),
+    }));
 
-    const { disk } = this.storage;
-    if (start.onboarded !== false && disk.get('preferences') === undefined) {
-      disk.set('preferences', encode({ ...FRESH_RECORDS.preferences, onboarded: true }));
+    if (start.onboarded !== false && this.storage.disk.get('preferences') === undefined) {
+      this.storage.disk.set('preferences', encode({ ...FRESH_RECORDS.preferences, onboarded: true }));
     }
+  }
+
+  get billing() {
+    return this.afterLaunch().billing;
+  }
+
+  get feedback() {
+    return this.afterLaunch().feedback;
+  }
+
+  get sleepReader() {
+    return this.afterLaunch().sleepReader;
+  }
+
+  get storage() {
+    return this.afterLaunch().storage;
+  }
+
+  get widgets() {
+    return this.afterLaunch().widgets;
   }
 
   get store(): AppStore {
@@ -239,11 +263,13 @@ export class FakePhone {
   }
 
   endApp(how: 'closed' | 'killed' | 'forceStopped'): void {
-    this.app?.kill();
-    this.app = null;
-    this.storage.dropDelayed();
-    this.device.releaseScreen();
-    this.feedback.stopPreview();
+    if (this.app) {
+      this.app.kill();
+      this.app = null;
+      this.storage.dropDelayed();
+      this.device.releaseScreen();
+      this.feedback.stopPreview();
+    }
     if (this.on) this.scheduler.setApp(how);
   }
 

@@ -36,11 +36,15 @@ function ChosenCamera({ actor, clock, camera, ...props }: ChosenCameraProps) {
 }
 
 export class FakePoseDetector implements PoseDetector {
+  crashes = false;
   private readonly actor = new Actor();
 
   constructor(private readonly surroundings: Surroundings) {}
 
-  Camera = (props: PoseCameraProps) => <ChosenCamera actor={this.actor} {...this.surroundings} {...props} />;
+  Camera = (props: PoseCameraProps) => {
+    if (this.crashes) throw new Error('The camera view was told to crash.');
+    return <ChosenCamera actor={this.actor} {...this.surroundings} {...props} />;
+  };
 
   warmUp(): void {
     if (isFootage(this.surroundings.camera.source)) loadTracker().catch(() => {});

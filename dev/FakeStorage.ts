@@ -10,6 +10,8 @@ const ANDROID_TOTAL_LIMIT = 6 * 1024 * 1024;
 export interface Disk {
   keys(): Iterable<string>;
   get(key: string): string | undefined;
+  /** For a disk that can tell without reading the text. */
+  lengthOf?(key: string): number;
   set(key: string, value: string): unknown;
   delete(key: string): unknown;
 }
@@ -83,8 +85,11 @@ export class FakeStorage implements Storage {
   }
 
   private sizeWithout(key: string): number {
+    const { disk } = this;
     let size = 0;
-    for (const other of this.disk.keys()) if (other !== key) size += this.disk.get(other)?.length ?? 0;
+    for (const other of disk.keys()) {
+      if (other !== key) size += disk.lengthOf?.(other) ?? disk.get(other)?.length ?? 0;
+    }
     return size;
   }
 }

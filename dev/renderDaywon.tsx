@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { launch } from '@/app/launch';
 // Compiling this takes long on a cold cache, which must not count against the first test's time limit.
 import '@/app/navigation/Navigator';
 import type { Alarm } from '@/domain/alarms/alarm';
@@ -38,7 +39,7 @@ export async function renderDaywon(start: Partial<PhoneStart> = {}, replaced: Pa
         const services = { ...app.services, poseDetector, skyClassifier, ...replaced };
         const { unmount } = render(
           <SafeAreaProvider initialMetrics={METRICS}>
-            <App services={services} onStore={(store) => (app.store = store)} />
+            <App {...launch(services, (store) => (app.store = store))} />
           </SafeAreaProvider>,
         );
         app.died.subscribe(unmount);

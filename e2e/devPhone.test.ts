@@ -13,6 +13,21 @@ test('a first visit is a fresh install on the real time, which runs', async () =
   expect(phoneTime).toBeLessThanOrEqual(Date.now());
 });
 
+test('the phone can be driven as soon as the page is there, and a long history comes back whole', async () => {
+  await phone.reset({ now: at('06:00'), zone: ZONE });
+  await phone.loadSampleHistory(400);
+  for (let hour = 10; hour < 24; hour++) await addDaily({ time: `${hour}:00`, label: '起きて 🌅 früh' });
+  const before = await phone.inspect();
+  expect(await page.evaluate(() => Object.values(localStorage).join('').length)).toBeLessThan(
+    JSON.stringify(before.mornings).length,
+  );
+  await page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (window.atFirst = window.phone.inspect())),
+  );
+  await page.reload();
+  expect(await page.evaluate(() => window.atFirst)).toEqual(before);
+});
+
 onBothPlatforms((platform) => {
   test('the panel takes a visitor through a first morning, and the alert really sounds', async () => {
     await tap('Add alarm');

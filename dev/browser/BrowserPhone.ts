@@ -1,7 +1,7 @@
+import { type Launch, launch } from '@/app/launch';
 import { HOUR, MINUTE, SECOND } from '@/domain/time/units';
 import type { PermissionName } from '@/services/permissions/Permissions';
 import type { Services } from '@/services/Services';
-import type { AppStore } from '@/store/createAppStore';
 
 import { DevCamera } from '../camera/DevCamera';
 import type { AppPicker, DistractingAppId } from '../FakeAppLock';
@@ -11,10 +11,11 @@ import { FakePoseDetector } from '../FakePoseDetector';
 import { FakeSkyClassifier } from '../FakeSkyClassifier';
 import { liveSkyCamera } from '../sky/liveSkyCamera';
 import type { AppProcess } from '../system/AppProcess';
+import { once } from '../system/once';
 import { Signal } from '../system/Signal';
 import { offsetsAround, offsetsOf } from '../system/zones';
-import { loadSystem, localDisk, saveSystem } from './localDisk';
-import { isLoading, nextFrame, pageIdle, reactIdle } from './settling';
+import { loadSystem, localDisk, packDisk, saveSystem } from './localDisk';
+import { isLoading, pageIdle, reactIdle } from './settling';
 import { computerZone, deviceLikeComputer } from './thisComputer';
 
 /** What the system draws over the app. */
@@ -31,26 +32,22 @@ export const SCREEN_SIZES = {
   large: { width: 430, height: 932 },
 } as const;
 
-/** One launch of the app, as `<App>` takes it. */
-export interface Launch {
-  key: number;
-  services: Services;
-  onStore: (store: AppStore) => void;
-}
-
 const TICK_MS = 100;
 
 /** A `FakePhone` in a web page: kept across reloads, drawn by React, and able to follow the real time. */
 export class BrowserPhone {
-  readonly camera = new DevCamera();
-  readonly poseDetector = new FakePoseDetector({
-    camera: this.camera,
-    clock: { after: (ms, run) => this.phone.app?.timers.after(ms, run) ?? (() => {}) },
+  readonly cameras = once(() => {
+    const camera = new DevCamera();
+    camera.subscribe(this.redraw);
+    const poseDetector = new FakePoseDetector({
+      camera,
+      clock: { after: (ms, run) => this.phone.app?.timers.after(ms, run) ?? (() => {}) },
+    });
+    return { camera, poseDetector, skyClassifier: new FakeSkyClassifier(liveSkyCamera(camera)) };
   });
-  readonly skyClassifier = new FakeSkyClassifier(liveSkyCamera(this.camera));
 
   phone!: FakePhone;
-  launch: Launch | null = null;
+  launch: (Launch & { key: number }) | null = null;
   sheet: Sheet | null = null;
   elsewhere: Elsewhere = 'home';
   screenSize: keyof typeof SCREEN_SIZES = 'standard';
@@ -67,16 +64,10 @@ export class BrowserPhone {
   private queue: Promise<unknown> = Promise.resolve();
   private queued = 0;
   private readonly changed = new Signal();
-  private readonly tabs = new BroadcastChannel('daywon');
+  private tabs: BroadcastChannel | undefined;
 
   constructor() {
-    this.tabs.onmessage = () => {
-      this.inOtherTab = true;
-      this.setRunning(false);
-      this.phone.endApp('killed');
-      this.redraw();
-    };
-    this.camera.subscribe(this.redraw);
+    addEventListener('resize', this.redraw);
     addEventListener('pagehide', () => this.save());
     const resumed = this.resume();
     void this.run(() => resumed);
@@ -102,6 +93,7 @@ export class BrowserPhone {
         this.redraw();
         await this.drawn();
         await this.phone.settle();
+        if (this.started) packDisk();
         this.started = true;
       }
     });
@@ -117,6 +109,7 @@ export class BrowserPhone {
     this.phone.endApp('killed');
     if (disk === 'wiped') for (const key of localDisk.keys()) localDisk.delete(key);
     this.build(start);
+    this.drawSystem();
     await this.openApp();
   }
 
@@ -155,12 +148,11 @@ export class BrowserPhone {
 
   setAutoplay(on: boolean): void {
     this.autoplay = on;
-    this.poseDetector.setAutoplay(on);
+    this.cameras().poseDetector.setAutoplay(on);
   }
 
   private async resume(): Promise<void> {
     this.inOtherTab = false;
-    this.tabs.postMessage('taken');
     const now = Date.now();
     const { phone, offsets, realTime, autoplay } = loadSystem() ?? {
       phone: { now, zone: computerZone(), permissions: choicesAtInstall('ios') },
@@ -171,21 +163,39 @@ export class BrowserPhone {
     offsetsOf(phone.zone, offsets);
     this.build({ ...phone, onboarded: false });
     this.setRunning(realTime !== null);
-    this.setAutoplay(autoplay);
+    this.autoplay = autoplay;
     // Closing the page closed the app, and the phone has lived on without it.
     this.phone.endApp('closed');
     await this.pass(Math.max(0, now - (realTime ?? now)));
     await this.phone.powerOn();
     await this.phone.openApp();
+    this.setAutoplay(autoplay);
+    this.drawSystem();
+    this.takeFromOtherTabs();
+  }
+
+  private takeFromOtherTabs(): void {
+    this.tabs ??= new BroadcastChannel('daywon');
+    this.tabs.postMessage('taken');
+    this.tabs.onmessage = () => {
+      this.inOtherTab = true;
+      this.setRunning(false);
+      this.phone.endApp('killed');
+      this.redraw();
+    };
   }
 
   private build(start: PhoneStart): void {
-    const phone = (this.phone = new FakePhone(
+    this.phone = new FakePhone(
       { ...start, device: start.device ?? deviceLikeComputer(), disk: localDisk },
       { launch: (app) => this.show(app), settle: () => this.appIdle() },
-    ));
+    );
     this.sheet = null;
+  }
 
+  /** From now on the page shows the system's prompts, settings and changes. */
+  private drawSystem(): void {
+    const { phone } = this;
     const showSheet = (sheet: Sheet) => {
       this.sheet = sheet;
       this.redraw();
@@ -203,27 +213,30 @@ export class BrowserPhone {
   }
 
   private show(app: AppProcess): void {
+    const { cameras } = this;
     const { clock } = app.services;
-    this.launch = {
-      key: this.version,
-      services: {
-        ...app.services,
-        clock: {
-          ...clock,
-          after: (ms, run) => {
-            // A timer for no time at all is due even on a clock that stands still.
-            if (ms <= 0) void this.inTurn(() => this.phone.settle());
-            return clock.after(ms, run);
-          },
+    const services: Services = {
+      ...app.services,
+      clock: {
+        ...clock,
+        after: (ms, run) => {
+          // A timer for no time at all is due even on a clock that stands still.
+          if (ms <= 0) void this.inTurn(() => this.phone.settle());
+          return clock.after(ms, run);
         },
-        poseDetector: this.poseDetector,
-        skyClassifier: this.skyClassifier,
       },
-      onStore: (store) => {
-        app.store = store;
-        store.subscribe(this.keep);
+      get poseDetector() {
+        return cameras().poseDetector;
+      },
+      get skyClassifier() {
+        return cameras().skyClassifier;
       },
     };
+    const launched = launch(services, (store) => {
+      app.store = store;
+      store.subscribe(this.keep);
+    });
+    this.launch = { ...launched, key: this.version };
     app.died.subscribe(() => {
       this.launch = this.sheet = null;
       this.redraw();
@@ -232,15 +245,10 @@ export class BrowserPhone {
   }
 
   private async appIdle(): Promise<void> {
-    if (!this.launch) return;
-    await reactIdle();
-    if (this.started) return;
-    // A phone draws on a thread of its own, where a timer that is due can't hold back a finished first frame.
-    await nextFrame();
-    await reactIdle();
+    if (this.launch) await reactIdle();
   }
 
-  /** An app that waits for a slow disk stays blank until time passes. */
+  /** An app that waits for a slow disk may stay blank until time passes. */
   private drawn(): Promise<void> {
     const { phone } = this;
     return pageIdle(

@@ -1,15 +1,10 @@
-import './desk.css';
-
-import { type CSSProperties, memo, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type CSSProperties, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 
 import { type BrowserPhone, SCREEN_SIZES } from './BrowserPhone';
 import { IdleProbe } from './settling';
-
-const LaunchedApp = memo(App);
 
 const FRAMED_FROM_WIDTH = 600;
 const ROOM_FOR_FRAME = 56;
@@ -18,6 +13,21 @@ const INSETS = {
   android: { top: 40, bottom: 20, left: 0, right: 0 },
   bare: { top: 20, bottom: 0, left: 0, right: 0 },
 };
+
+// Metro links every imported stylesheet from the page, where it holds up the app's start. These are in `public`.
+const loadStyles = (name: string) =>
+  new Promise((onload, onerror) => {
+    const link = { rel: 'stylesheet', href: `/styles/${name}.css`, onload, onerror };
+    document.head.append(Object.assign(document.createElement('link'), link));
+  });
+
+async function loadSurroundings() {
+  const [code] = await Promise.all([
+    import('./surroundings'),
+    ...['controls', 'system', 'panel'].map(loadStyles),
+  ]);
+  return code;
+}
 
 export interface BrowserProps {
   browser: BrowserPhone;
@@ -31,10 +41,15 @@ export function Desk({ browser }: BrowserProps) {
   // Suspense would hold these back for another 300 ms after they have loaded.
   const [loaded, setLoaded] = useState<typeof import('./surroundings')>();
   useEffect(() => {
-    if (started) void import('./surroundings').then(setLoaded);
+    if (started) void loadSurroundings().then(setLoaded);
   }, [started]);
 
-  const page = useWindowDimensions();
+  const app = useMemo(
+    () => launch && <App key={launch.key} services={launch.services} progress={launch.progress} />,
+    [launch],
+  );
+
+  const page = { width: innerWidth, height: innerHeight };
   const framed = page.width >= FRAMED_FROM_WIDTH;
   const wanted = SCREEN_SIZES[browser.screenSize];
   const tallest = Math.max(SCREEN_SIZES.small.height, page.height - ROOM_FOR_FRAME);
@@ -50,11 +65,7 @@ export function Desk({ browser }: BrowserProps) {
         <div className="screen" style={screen}>
           <div id="app" className={inFront ? '' : 'behind'} inert={!inFront || sheet !== null}>
             <SafeAreaFrameContext value={frame}>
-              <SafeAreaInsetsContext value={insets}>
-                {launch && (
-                  <LaunchedApp key={launch.key} services={launch.services} onStore={launch.onStore} />
-                )}
-              </SafeAreaInsetsContext>
+              <SafeAreaInsetsContext value={insets}>{app}</SafeAreaInsetsContext>
             </SafeAreaFrameContext>
           </div>
           {loaded && <loaded.SystemScreens browser={browser} framed={framed} />}

@@ -1,4 +1,6 @@
-import { parseJson } from '@/store/persistence/format';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import { parseJson } from '@/store/persistence/parseJson';
 
 import type { SavedPhone } from '../FakePhone';
 import type { Disk } from '../FakeStorage';
@@ -8,14 +10,43 @@ const DISK = 'daywon/disk/';
 /** The fakes' own formats aren't checked, so a change to any of them takes a new number here. */
 const SYSTEM = 'daywon/system/1';
 
+const PACKED_FROM_LENGTH = 4000;
+/** Followed by the deflated text. The number is that text's length. */
+const PACKED = /^packed (\d+) /;
+
+/** A damaged entry reaches the app as the garbage that it is. */
+function unpack(entry: string): string {
+  try {
+    return PACKED.test(entry) ? strFromU8(inflateSync(strToU8(entry.replace(PACKED, ''), true))) : entry;
+  } catch {
+    return entry;
+  }
+}
+
 /** One entry for each key, so that a launch reads no more than the app asks for. */
 export const localDisk: Disk = {
   keys: () =>
     Object.keys(localStorage).flatMap((key) => (key.startsWith(DISK) ? key.slice(DISK.length) : [])),
-  get: (key) => localStorage.getItem(DISK + key) ?? undefined,
+  get(key) {
+    const entry = localStorage.getItem(DISK + key);
+    return entry === null ? undefined : unpack(entry);
+  },
+  lengthOf(key) {
+    const entry = localStorage.getItem(DISK + key) ?? '';
+    return Number(PACKED.exec(entry)?.[1] ?? entry.length);
+  },
   set: (key, value) => localStorage.setItem(DISK + key, value),
   delete: (key) => localStorage.removeItem(DISK + key),
 };
+
+/** A browser reads all of `localStorage` at its first use, as no phone does its disk. So long entries rest packed. */
+export function packDisk(): void {
+  for (const key of localDisk.keys()) {
+    const entry = localStorage.getItem(DISK + key) ?? '';
+    if (entry.length < PACKED_FROM_LENGTH || PACKED.test(entry)) continue;
+    localDisk.set(key, `packed ${entry.length} ${strFromU8(deflateSync(strToU8(entry)), true)}`);
+  }
+}
 
 interface SavedSystem {
   phone: SavedPhone;

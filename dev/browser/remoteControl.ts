@@ -44,8 +44,7 @@ function oneOf<Name extends string>(names: readonly Name[], name: Name): Name {
 
 /** `window.phone`, as docs/dev-phone.md describes it. */
 export function remoteControl(browser: BrowserPhone) {
-  const { camera, poseDetector, skyClassifier } = browser;
-  const workingCameraView = poseDetector.Camera;
+  const { cameras } = browser;
 
   const run = async (task: Parameters<BrowserPhone['run']>[0]): Promise<void> =>
     void (await browser.run(task));
@@ -68,9 +67,9 @@ export function remoteControl(browser: BrowserPhone) {
       const phone = checked(start);
       browser.setRunning(false);
       browser.setAutoplay(false);
-      camera.select({ kind: 'acted' });
-      poseDetector.Camera = workingCameraView;
-      skyClassifier.reset();
+      cameras().camera.select({ kind: 'acted' });
+      cameras().poseDetector.crashes = false;
+      cameras().skyClassifier.reset();
       const permissions = onboarded ? {} : choicesAtInstall(phone.platform);
       return browser.replace({ ...phone, onboarded, permissions }, 'wiped');
     });
@@ -130,19 +129,14 @@ export function remoteControl(browser: BrowserPhone) {
     refund: () => run(({ billing }) => billing.refund()),
     setSleep: (samples: SleepSample[]) => run(({ sleepReader }) => (sleepReader.samples = samples)),
 
-    setCamera: (kind: CameraChoice) => run(() => camera.select({ kind })),
-    crashCameraView: () =>
-      run(() => {
-        poseDetector.Camera = () => {
-          throw new Error('The camera view was told to crash.');
-        };
-      }),
+    setCamera: (kind: CameraChoice) => run(() => cameras().camera.select({ kind })),
+    crashCameraView: () => run(() => (cameras().poseDetector.crashes = true)),
     showSkyScene: (...scene: Parameters<FakeSkyClassifier['showScene']>) =>
-      run(() => skyClassifier.showScene(...scene)),
+      run(() => cameras().skyClassifier.showScene(...scene)),
     scriptSky: (...results: Parameters<FakeSkyClassifier['script']>) =>
-      run(() => skyClassifier.script(...results)),
+      run(() => cameras().skyClassifier.script(...results)),
     setSkyCamera: (...state: Parameters<FakeSkyClassifier['setCamera']>) =>
-      run(() => skyClassifier.setCamera(...state)),
+      run(() => cameras().skyClassifier.setCamera(...state)),
 
     /** Replaces the history. The sample's alarm is added only where there is none. */
     loadSampleHistory: (days: number) =>
@@ -168,7 +162,7 @@ export function remoteControl(browser: BrowserPhone) {
       }),
     emergencySkip: () => act((actions) => actions.emergencySkip()),
     eraseAll: () => act((actions) => actions.eraseAll()),
-    doReps: (count: number) => inApp(() => poseDetector.doReps(count, (ms) => browser.pass(ms))),
+    doReps: (count: number) => inApp(() => cameras().poseDetector.doReps(count, (ms) => browser.pass(ms))),
 
     settle: () => run(() => {}),
     inspect: () => browser.read((phone) => phone.inspect()),

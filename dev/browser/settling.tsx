@@ -9,8 +9,11 @@ let probe = () => {};
 export function IdleProbe() {
   const [served, setServed] = useState<Resolve[]>([]);
   useEffect(() => {
-    probe = () => startTransition(() => setServed([...waiting]));
-    probe();
+    // A phone draws on a thread of its own, where a timer that is due can't hold back a finished first frame.
+    void nextFrame().then(() => {
+      probe = () => startTransition(() => setServed([...waiting]));
+      probe();
+    });
   }, []);
   useEffect(() => {
     for (const resolve of served) if (waiting.delete(resolve)) resolve();
@@ -26,12 +29,14 @@ export const reactIdle = (): Promise<void> =>
   });
 
 /** A hidden tab draws no frames. */
-export const nextFrame = () =>
+const nextFrame = () =>
   new Promise((resolve) => (document.hidden ? setTimeout(resolve) : requestAnimationFrame(resolve)));
 
 /** Metro's loader takes a lazy bundle's script out of the head again when it has run. */
 export const isLoading = () =>
-  document.fonts.status === 'loading' || document.head.querySelector('script[src*="/_expo/"]');
+  document.fonts.status === 'loading' ||
+  document.head.querySelector('script[src*="/_expo/"]') ||
+  [...document.querySelectorAll<HTMLLinkElement>('link[rel="stylesheet"]')].some(({ sheet }) => !sheet);
 
 const GIVE_UP_AFTER_MS = 20_000;
 

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import type { BrowserProps } from '../browser/Desk';
 
 /** Points the camera at a file dropped anywhere on the page, which the file would otherwise replace. */
-export function FileDrop({ browser: { camera } }: BrowserProps) {
+export function FileDrop({ browser }: BrowserProps) {
+  const { camera } = browser.cameras();
   const [problem, setProblem] = useState<string | null>(null);
 
   useEffect(() => {

@@ -1,6 +1,3 @@
-import './controls.css';
-import './system.css';
-
 import type { BrowserProps } from '../browser/Desk';
 import { DynamicIsland } from '../widgets/DynamicIsland';
 import { AlarmAlert } from './AlarmAlert';

@@ -10,7 +10,7 @@ import { Choice, Drawer, Key } from './parts';
 const SCENE_NAMES = Object.fromEntries(SKY_SCENES.map(({ id, name }) => [id, name]));
 
 export function CameraDrawer({ browser }: BrowserProps) {
-  const { camera, skyClassifier } = browser;
+  const { camera, poseDetector, skyClassifier } = browser.cameras();
   const { source } = camera;
   const [problem, setProblem] = useState('');
 
@@ -24,7 +24,7 @@ export function CameraDrawer({ browser }: BrowserProps) {
   }
 
   const doReps = (count: number) =>
-    browser.poseDetector.filming
+    poseDetector.filming
       ? attempt(() => window.phone.doReps(count))
       : setProblem('Open a push-up or squat mission with the acted camera first.');
   const film = (file?: File) => file && attempt(() => camera.drop(file));

@@ -1,6 +1,3 @@
-import '../drawn/controls.css';
-import './panel.css';
-
 import type { BrowserProps } from '../browser/Desk';
 import { CameraDrawer } from './CameraDrawer';
 import { DataDrawer } from './DataDrawer';

@@ -38,12 +38,12 @@ export class AppProcess {
     private readonly phone: FakePhone,
     link: string | null,
   ) {
-    const { clock, device, feedback } = phone;
+    const { clock, device } = phone;
     this.lifecycle = new FakeLifecycle(link);
     this.timers = new Timers(clock.monotonic);
     this.services = {
-      appLock: this.connect(phone.appLock),
-      billing: this.connect(phone.billing),
+      appLock: this.connect(() => phone.appLock),
+      billing: this.connect(() => phone.billing),
       clock: {
         now: clock.now,
         monotonic: clock.monotonic,
@@ -52,16 +52,22 @@ export class AppProcess {
       },
       device: { ...device, onSettingsChange: (listener) => this.listen(device.onSettingsChange, listener) },
       feedback: {
-        cue: (cue) => this.alive && feedback.cue(cue),
-        announce: (text) => this.alive && feedback.announce(text),
-        preview: (sound) => (this.alive ? feedback.preview(sound) : () => {}),
+        cue: (cue) => this.alive && phone.feedback.cue(cue),
+        announce: (text) => this.alive && phone.feedback.announce(text),
+        preview: (sound) => (this.alive ? phone.feedback.preview(sound) : () => {}),
       },
       lifecycle: this.lifecycle,
-      permissions: forEachPermission((name) => this.connect(phone.permissions.of(name))),
-      scheduler: this.connect(phone.scheduler, () => 'schedulerCall'),
-      sleepReader: this.connect(phone.sleepReader),
-      storage: this.connect(phone.storage, (method) => (method.startsWith('get') ? null : 'storageWrite')),
-      widgets: this.connect(phone.widgets),
+      permissions: forEachPermission((name) => this.connect(() => phone.permissions.of(name))),
+      scheduler: this.connect(
+        () => phone.scheduler,
+        () => 'schedulerCall',
+      ),
+      sleepReader: this.connect(() => phone.sleepReader),
+      storage: this.connect(
+        () => phone.storage,
+        (method) => (method.startsWith('get') ? null : 'storageWrite'),
+      ),
+      widgets: this.connect(() => phone.widgets),
     };
   }
 
@@ -87,11 +93,12 @@ export class AppProcess {
 
   /** For a service whose methods all return promises, `subscribe` aside. */
   private connect<Service extends object>(
-    service: Service,
+    reach: () => Service,
     kindOf: (method: string) => CallKind | null = () => null,
   ): Service {
-    return new Proxy(service, {
+    return new Proxy({} as Service, {
       get: (_, name) => {
+        const service = reach();
         const member: unknown = Reflect.get(service, name);
         if (typeof member !== 'function') return member;
         if (name === 'subscribe')

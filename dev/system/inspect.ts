@@ -3,7 +3,7 @@ import type { Morning } from '@/domain/mornings/morning';
 import { shownStreak } from '@/domain/Situation';
 import { toIso } from '@/domain/time/wallClock';
 import type { Clock } from '@/services/clock/Clock';
-import { parseJson } from '@/store/persistence/format';
+import { parseJson } from '@/store/persistence/parseJson';
 import { situationOf, skipsLeftOf } from '@/store/selectors';
 import type { AppState } from '@/store/state';
 

@@ -30,6 +30,7 @@ const install = call('freshInstall', START);
 const next = tap('Next');
 const fullDisk = call('setStorage', { full: true });
 const failedRead = inOrder(call('setStorage', { failReads: true }), relaunch);
+const slowLaunch = inOrder(call('setStorage', { delayMs: 1000 }), relaunch);
 const lapse = inOrder(call('refund'), relaunch);
 const twentyAlarms = Array.from({ length: 20 }, (_, index) =>
   addAlarm({
@@ -130,6 +131,8 @@ export const STATES: Record<string, State[]> = {
   ],
   ringing: [
     ['first', 'win this morning', ring({ time: '06:30', label: '' })],
+    ['launching', 'Start mission', ring(), slowLaunch],
+    ['launching-tapped', 'Start mission', ring(), slowLaunch, startMission],
     ['streak', '12-day streak', history(30), pro, ring()],
     ['german', 'Freitag', inGerman, ring()],
     ['two-alarms', 'stops 2 alarms', pro, addAlarm({ time: '10:05' }), ring(), wait(300)],

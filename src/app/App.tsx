@@ -1,41 +1,36 @@
-import { StatusBar } from 'expo-status-bar';
-import { type ContextType, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { AppContext } from '@/hooks/AppContext';
-import type { Services } from '@/services/Services';
-import { type AppStore, createAppStore } from '@/store/createAppStore';
 
+import type { Launch } from './launch';
+import { FirstRinging } from './ringing/FirstRinging';
 import { Stage } from './Stage';
 
-interface AppProps {
-  services: Services;
-  onStore?: (store: AppStore) => void;
-}
-
-export function App({ services, onStore }: AppProps) {
-  const [app, setApp] = useState<ContextType<typeof AppContext>>(null);
-  const start = useEffectEvent((store: AppStore) => {
-    setApp({ services, store });
-    onStore?.(store);
-  });
-
-  // A store starts work as it is made, so it can't be made in a render that React might throw away.
-  useLayoutEffect(() => {
-    const store = createAppStore(services);
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- once, before anything is drawn
-    start(store);
-    return store.stop;
-  }, [services]);
+export function App({ services, progress }: Launch) {
+  const { ring, store } = useSyncExternalStore(progress.subscribe, progress.getState);
+  const [startedMorningId, setStartedMorningId] = useState<string | null>(null);
+  const app = useMemo(() => store && { services, store }, [services, store]);
 
   return (
     <View style={styles.app}>
-      <StatusBar style="light" />
+      <StatusBar barStyle="light-content" />
       {app && (
         <AppContext value={app}>
-          <Stage />
+          <Stage startedMorningId={startedMorningId} />
         </AppContext>
+      )}
+      {!app && ring && (
+        <ErrorBoundary fallback={null}>
+          <FirstRinging
+            services={services}
+            words={ring}
+            starting={startedMorningId !== null}
+            onStart={() => setStartedMorningId(ring.morningId)}
+          />
+        </ErrorBoundary>
       )}
     </View>
   );

@@ -24,18 +24,24 @@ const Navigator = deferred(async () => (await import('./navigation/Navigator')).
 
 const preloadMission = () => void MissionScreen.preload().then(OutcomeScreen.preload);
 
+const sceneFor = (purpose: MissionRun['purpose'], morningId?: string) => `${purpose} ${morningId}`;
+
 /** Changes with each new ring or rehearsal, and not with its progress or with an alarm that joins it. */
-function sceneOf({ ready, run, rehearsalFinished, verdict }: AppState): string {
-  if (!ready) return 'loading';
-  if (run && !rehearsalFinished) return `${run.purpose} ${run.morningIds[0]}`;
+function sceneOf({ run, rehearsalFinished, verdict }: AppState): string {
+  if (run && !rehearsalFinished) return sceneFor(run.purpose, run.morningIds[0]);
   return run || verdict ? 'outcome' : 'evening';
+}
+
+interface StageProps {
+  /** Start mission was tapped for this morning before the store was ready. */
+  startedMorningId: string | null;
 }
 
 /**
  * State decides what exists. While a morning is pending the navigator isn't even mounted, so no gesture, link or
  * back button has anywhere to go. A morning leads to Alarms, unless it interrupted an unsaved alarm.
  */
-export function Stage() {
+export function Stage({ startedMorningId }: StageProps) {
   const { device, skyClassifier } = useServices();
   const { fallBack, dismissVerdict } = useActions();
   const scene = useAppState(sceneOf);
@@ -43,7 +49,7 @@ export function Stage() {
   const display = useAppState(({ device: { fontScale, reduceMotion } }) => ({ fontScale, reduceMotion }));
   const [routes, setRoutes] = useState<NavigationState>();
   const [link, setLink] = useState<LinkTarget | null>(null);
-  const [started, setStarted] = useState<string | null>(null);
+  const [started, setStarted] = useState(startedMorningId && sceneFor('morning', startedMorningId));
   const isMorning = useAppState(({ run, verdict }) => run?.purpose === 'morning' || verdict !== null);
   if (started !== null && started !== scene) setStarted(null);
   if (isMorning && routes && !holdsDraft(routes)) setRoutes(undefined);
@@ -57,14 +63,12 @@ export function Stage() {
   const inMission = run !== null && scene !== 'outcome';
   useEffect(() => (inMission ? device.keepAwake() : undefined), [device, inMission]);
 
-  const loading = scene === 'loading';
   useEffect(() => {
     // If this fails, the next launch tries again.
-    if (!loading) void Promise.allSettled([skyClassifier.clearLeftovers()]);
-  }, [loading, skyClassifier]);
+    void Promise.allSettled([skyClassifier.clearLeftovers()]);
+  }, [skyClassifier]);
 
   function draw() {
-    if (loading) return null;
     if (scene === 'outcome') return <OutcomeScreen onShown={Navigator.preload} />;
     if (!run)
       return (

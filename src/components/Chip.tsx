@@ -7,8 +7,7 @@ import { Text } from './Text';
 
 interface ChipProps extends ViewProps {
   text: string;
-  /** Null keeps the icon's place. */
-  icon?: IconName | null;
+  icon?: IconName;
   color?: string;
 }
 
@@ -16,8 +15,8 @@ interface ChipProps extends ViewProps {
 export function Chip({ text, icon, color, style, ...rest }: ChipProps) {
   return (
     <View accessible {...rest} style={[styles.chip, style]}>
-      {icon !== undefined && <Icon inline name={icon} size={16} color={colors.gold} />}
-      <Text preset="label" color={color} tabular centered={icon === undefined} style={styles.text}>
+      {icon && <Icon inline name={icon} size={16} color={colors.gold} />}
+      <Text preset="label" color={color} tabular centered={!icon} style={styles.text}>
         {text}
       </Text>
     </View>

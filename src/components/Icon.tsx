@@ -14,8 +14,7 @@ type MaterialName = keyof typeof MaterialCommunityIcons.glyphMap;
 export type IconName = IonName | `mdi:${MaterialName}`;
 
 interface IconProps {
-  /** Null only keeps its place. */
-  name: IconName | null;
+  name: IconName;
   size?: number;
   color?: string;
   /** It sits in a line of text, and grows along with it. */
@@ -32,10 +31,10 @@ export function Icon({ name, size: plain = 20, color = colors.text, inline }: Ic
   const size = inline ? Math.round(plain * growth) : plain;
   return (
     <View aria-hidden testID={`icon-${name}`} style={[styles.box, { width: size, height: size }]}>
-      {name?.startsWith('mdi:') ? (
+      {name.startsWith('mdi:') ? (
         <Material name={name.slice('mdi:'.length) as MaterialName} size={size} color={color} />
       ) : (
-        name && <Ion name={name as IonName} size={size} color={color} />
+        <Ion name={name as IonName} size={size} color={color} />
       )}
     </View>
   );

@@ -17,11 +17,11 @@ export function notePress(control: ControlRef): void {
 }
 
 /** Gives a view the focus as it appears. The system does that only for the navigator's screens. */
-export function useFirstFocus() {
+export function useFirstFocus(due: boolean) {
   const view = useRef<View>(null);
   useEffect(() => {
-    if (view.current) moveFocus(view.current);
-  }, []);
+    if (due && view.current) moveFocus(view.current);
+  }, [due]);
   return view;
 }
 

@@ -10,7 +10,7 @@ export interface Context {
   readonly get: () => AppState;
   /** Leaves out fields that are already equal, so that nothing renders without cause. */
   readonly set: (change: Partial<AppState>) => void;
-  /** Runs tasks one at a time, the first being the load, so none sees another half done. A stopped store takes no more. */
+  /** Runs tasks one at a time, the first being the load, so none sees another half done. */
   readonly inTurn: <T>(task: () => Promise<T>) => Promise<T>;
   /** Replaces the one timer that runs `reconcile`. Null clears it. */
   readonly reconcileAfter: (ms: number | null) => void;

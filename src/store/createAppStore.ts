@@ -18,13 +18,12 @@ import { type AppState, initialState } from './state';
 export type AppStore = ReturnType<typeof createAppStore>;
 export type Actions = AppStore['actions'];
 
-/** One life of the app. It starts loading at once, and listens to its services until it is stopped. */
+/** One life of the app. It starts loading at once, and listens to its services for as long as the process lives. */
 export function createAppStore(services: StoreServices) {
   const { billing, clock, device, lifecycle, scheduler, storage } = services;
   const state = createStore<AppState>(() => initialState(device.settings(), lifecycle.isForeground()));
   let queue: Promise<unknown> = Promise.resolve();
   let cancelTimer: (() => void) | null = null;
-  let stopped = false;
 
   const context: Context = {
     services,
@@ -36,15 +35,13 @@ export function createAppStore(services: StoreServices) {
       if (changed.length > 0) state.setState(Object.fromEntries(changed));
     },
     inTurn(task) {
-      // Android can start another store in the same process, whose work this one's stale state would undo.
-      if (stopped) return new Promise<never>(() => {});
       const result = queue.then(task);
       queue = result.catch(() => {});
       return result;
     },
     reconcileAfter(ms) {
       cancelTimer?.();
-      cancelTimer = ms === null || stopped ? null : clock.after(ms, refresh);
+      cancelTimer = ms === null ? null : clock.after(ms, refresh);
     },
     shelf: new Shelf(storage, null, String, () => {}),
     hasBackups: false,
@@ -63,15 +60,13 @@ export function createAppStore(services: StoreServices) {
     await Promise.all([reconciled, readPermissions(context)]);
   }
 
-  const subscriptions = [
-    scheduler.subscribe(refresh),
-    device.onSettingsChange(refresh),
-    billing.subscribe(() => void refresh().then(() => checkEntitlement(context, 'hint'))),
-    lifecycle.onForegroundChange((foreground) => {
-      context.set({ foreground });
-      void refresh().then(() => (foreground ? checkEntitlement(context, 'foreground') : undefined));
-    }),
-  ];
+  scheduler.subscribe(refresh);
+  device.onSettingsChange(refresh);
+  billing.subscribe(() => void refresh().then(() => checkEntitlement(context, 'hint')));
+  lifecycle.onForegroundChange((foreground) => {
+    context.set({ foreground });
+    void refresh().then(() => (foreground ? checkEntitlement(context, 'foreground') : undefined));
+  });
   void refresh().then(() => checkEntitlement(context, 'launch'));
 
   return {
@@ -92,11 +87,6 @@ export function createAppStore(services: StoreServices) {
     /** Resolves once no change is queued. */
     async settled(): Promise<void> {
       for (let last; last !== queue;) await (last = queue);
-    },
-    stop(): void {
-      stopped = true;
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      context.reconcileAfter(null);
     },
   };
 }

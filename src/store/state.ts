@@ -9,7 +9,7 @@ import { FRESH_RECORDS, type Records } from './persistence/records';
 import type { Unread } from './persistence/Shelf';
 
 export interface AppState extends Records {
-  /** True once it is known whether a morning is pending. Nothing is drawn before. */
+  /** True once storage has been read, and brought up to what the ring has done. */
   ready: boolean;
   /** From `earlier.before` on, so at least the last week, in the order that they rang. */
   mornings: Morning[];

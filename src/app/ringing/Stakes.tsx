@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { Scroller } from '@/components/Screen';
 import { space } from '@/constants/theme';
 import { firstMornings, isPending, rangEarly } from '@/domain/mornings/morning';
 import { formatStopwatch, formatTime } from '@/domain/time/words';
@@ -20,30 +21,25 @@ function earlyFor({ device, mornings }: AppState): string | null {
   return first && rangEarly(first) ? formatTime(first.setTime, device.locale) : null;
 }
 
-interface StakesProps {
-  /** The first frame is up, so the icons may load. */
-  shown: boolean;
-}
-
 /** The time left, and what hangs on it. */
-export function Stakes({ shown }: StakesProps) {
+export function Stakes() {
   const left = useTimeLeft();
   const stake = useAppState(stakeOf);
   const setTime = useAppState(earlyFor);
   const ringing = useAppState(({ mornings }) => mornings.filter(isPending).length);
   return (
-    <View style={styles.stakes}>
+    <Scroller contentStyle={styles.stakes}>
       {left === null ? (
         <Chip text="Test alarm · nothing is recorded" />
       ) : (
-        <Chip role="timer" icon={shown ? 'flame' : null} text={`${formatStopwatch(left)} left to ${stake}`} />
+        <Chip role="timer" icon="flame" text={`${formatStopwatch(left)} left to ${stake}`} />
       )}
       {setTime !== null && <Chip text={`Smart Wake · set for ${setTime}`} />}
       {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} />}
-    </View>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
-  stakes: { alignSelf: 'stretch', alignItems: 'center', gap: space.tight, marginTop: space.section },
+  stakes: { alignItems: 'center', gap: space.tight, paddingTop: space.section },
 });

@@ -1,9 +1,8 @@
 import * as z from 'zod/v3';
 
-const FORMAT_VERSION = 1;
+import { parseJson } from './parseJson';
 
-/** Android can't read back an entry much over 2 MB. A month of twenty alarms a day takes an eighth of that. */
-const SIZE_LIMIT = 2_000_000;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.number().int().safe().positive(), data: z.unknown() });
 
@@ -14,14 +13,6 @@ export type Decoded<T> =
   | { state: 'newer' };
 
 export const encode = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
-
-export function parseJson(text: string): unknown {
-  try {
-    return text.length > SIZE_LIMIT ? undefined : JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 export function decode<T>(text: string, schema: z.ZodType<T>): Decoded<T> {
   const envelope = envelopeSchema.safeParse(parseJson(text)).data;

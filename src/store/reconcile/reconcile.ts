@@ -24,7 +24,6 @@ const succeeds = (work: Promise<unknown>) =>
 export async function reconcile(context: Context): Promise<void> {
   const { get, set, services } = context;
   const mayCancel = !context.shelf.isInDoubt('alarms');
-  const launching = !get().ready;
 
   const report = await catchUp(context);
   dropRevokedLocks(context);
@@ -42,14 +41,11 @@ export async function reconcile(context: Context): Promise<void> {
     set({ unarmedIds: get().alarms.flatMap(({ id, enabled }) => (enabled ? id : [])) });
   }
   await flush(context);
-  // The widget file is the costliest step and the first to need `Intl`, so it lets Ringing be drawn first.
-  const widgetsWait = launching && get().foreground && get().run !== null;
-  if (!widgetsWait) steps.push(await succeeds(publishWidgets(context)));
+  steps.push(await succeeds(publishWidgets(context)));
   steps.push(!get().saveFailed, await succeeds(setLocks(context)));
 
   const waits = Object.values(get().deadlines).map((deadline) => deadline - services.clock.monotonic());
   if (get().foreground && steps.includes(false)) waits.push(RETRY_DELAY);
-  if (widgetsWait) waits.push(0);
   context.reconcileAfter(waits.length > 0 ? Math.min(...waits) : null);
 }
 
