@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { DisplayContext } from '@/components/display';
 import { useBackButton } from '@/components/useBackButton';
 import type { RingWords } from '@/domain/alarms/alertWords';
@@ -15,7 +17,8 @@ interface FirstRingingProps {
 
 /** Ringing as it can be drawn before there is a store. `RingingScreen` takes its place, with nothing moved. */
 export function FirstRinging({ services: { clock, device }, ...ring }: FirstRingingProps) {
-  const settings = device.settings();
+  const [settings, setSettings] = useState(() => device.settings());
+  useEffect(() => device.onSettingsChange(() => setSettings(device.settings())), [device]);
   useBackButton(() => {});
   return (
     <DisplayContext value={settings}>

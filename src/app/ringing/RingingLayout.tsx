@@ -7,6 +7,7 @@ import { useCramped } from '@/components/display';
 import { FixedScreen, type FixedScreenProps } from '@/components/FixedScreen';
 import { Heading } from '@/components/Heading';
 import { Pinned } from '@/components/Pinned';
+import { Scroller } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 import type { RingWords } from '@/domain/alarms/alertWords';
@@ -43,6 +44,33 @@ export function RingingLayout({
   const { digits, period } = clockFace(time, locale);
   const { width, height } = useSafeAreaFrame();
   const cramped = useCramped();
+
+  const middle = (
+    <Pinned>
+      <View style={[styles.top, !cramped && { marginTop: height * 0.05 }]}>
+        <Text preset="strong" size={19} maxScale={1.4} centered>
+          {dateLine}
+        </Text>
+        <Heading takesFocus={!fleeting} aria-label={formatTime(time, locale)} style={styles.clock}>
+          <Text preset="clock" size={Math.min(104, width / 4)} tabular>
+            {digits}
+          </Text>
+          {period && (
+            <Text size={24} maxScale={1}>
+              {period}
+            </Text>
+          )}
+        </Heading>
+        {words.label ? (
+          <Text size={22} maxScale={1.2} centered style={styles.label}>
+            {words.label}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+    </Pinned>
+  );
+
   return (
     <FixedScreen
       backdrop={<View style={styles.night}>{backdrop}</View>}
@@ -61,29 +89,11 @@ export function RingingLayout({
       }
       sheet={sheet}
     >
-      <Pinned>
-        <View style={[styles.top, !cramped && { marginTop: height * 0.05 }]}>
-          <Text preset="strong" size={19} maxScale={1.4} centered>
-            {dateLine}
-          </Text>
-          <Heading takesFocus={!fleeting} aria-label={formatTime(time, locale)} style={styles.clock}>
-            <Text preset="clock" size={Math.min(104, width / 4)} tabular>
-              {digits}
-            </Text>
-            {period && (
-              <Text size={24} maxScale={1}>
-                {period}
-              </Text>
-            )}
-          </Heading>
-          {words.label ? (
-            <Text size={22} maxScale={1.2} centered style={styles.label}>
-              {words.label}
-            </Text>
-          ) : null}
-        </View>
-        <View style={styles.rest}>{children}</View>
-      </Pinned>
+      {fleeting ? (
+        <View style={styles.still}>{middle}</View>
+      ) : (
+        <Scroller contentStyle={styles.flush}>{middle}</Scroller>
+      )}
     </FixedScreen>
   );
 }
@@ -93,6 +103,7 @@ const styles = StyleSheet.create({
   top: { alignItems: 'center', paddingHorizontal: space.margin },
   clock: { flexDirection: 'row', alignItems: 'baseline', gap: space.tight },
   label: { alignSelf: 'stretch' },
-  rest: { flex: 1 },
+  still: { flex: 1 },
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
   secondRow: { minHeight: space.target },
 });

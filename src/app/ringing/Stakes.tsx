@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { Scroller } from '@/components/Screen';
 import { space } from '@/constants/theme';
 import { firstMornings, isPending, rangEarly } from '@/domain/mornings/morning';
 import { formatStopwatch, formatTime } from '@/domain/time/words';
@@ -28,7 +27,7 @@ export function Stakes() {
   const setTime = useAppState(earlyFor);
   const ringing = useAppState(({ mornings }) => mornings.filter(isPending).length);
   return (
-    <Scroller contentStyle={styles.stakes}>
+    <View style={styles.stakes}>
       {left === null ? (
         <Chip text="Test alarm · nothing is recorded" />
       ) : (
@@ -36,10 +35,10 @@ export function Stakes() {
       )}
       {setTime !== null && <Chip text={`Smart Wake · set for ${setTime}`} />}
       {ringing > 1 && <Chip text={`One mission stops ${ringing} alarms`} />}
-    </Scroller>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stakes: { alignItems: 'center', gap: space.tight, paddingTop: space.section },
+  stakes: { alignSelf: 'stretch', alignItems: 'center', gap: space.tight, marginTop: space.section },
 });
