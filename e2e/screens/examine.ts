@@ -34,9 +34,10 @@ export async function shoot(page: Page): Promise<Buffer[]> {
     const all = [...document.querySelectorAll('#app div')];
     for (const element of all)
       if (element.scrollLeft || element.scrollTop) element.scrollLeft = element.scrollTop = 0;
-    return all.findLast(
+    const scrolling = all.findLast(
       (element) => getComputedStyle(element).overflowY === 'auto' && element.checkVisibility(),
-    )!;
+    );
+    return scrolling ?? document.getElementById('app')!;
   });
   const { shown, hidden } = await scroller.evaluate(({ clientHeight, scrollHeight }) => ({
     shown: clientHeight,

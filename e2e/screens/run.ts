@@ -28,7 +28,6 @@ async function* visit(devPhone: DevPhone, [name, proof, ...steps]: State): Async
     await page.setViewportSize(STANDARD.viewport);
     await inOrder(...steps)(devPhone);
     await page.getByText(proof).filter({ visible: true }).first().waitFor();
-    yield* await axeFaults(page);
 
     for (const size of SIZES) {
       await page.setViewportSize(size.viewport);
@@ -40,7 +39,8 @@ async function* visit(devPhone: DevPhone, [name, proof, ...steps]: State): Async
         await writeFile(`${FOLDER}/${size.name}/${caption}.jpg`, picture);
       }
       const limits = { smallestTarget: SMALLEST_TARGET, smallestText: SMALLEST_TEXT * size.fontScale };
-      for (const fault of await measure(page, limits)) yield `${size.name}: ${fault}`;
+      const faults = [...(await axeFaults(page)), ...(await measure(page, limits))];
+      for (const fault of faults) yield `${size.name}: ${fault}`;
     }
   } catch (error) {
     yield `Not reached: ${String(error).split('\n', 3).join(' ')}`;
