@@ -9,12 +9,12 @@ const [COLUMNS, ROWS, SIZE] = [60, 40, 16];
 type Layout = Pick<Picture, 'format' | 'mirrored'> & { padding: number };
 
 function paint(colour: (x: number, y: number) => number[], layout?: Layout): Picture {
-  const { format = 'rgb', mirrored = false, padding = 0 } = layout ?? {};
-  const bytesPerRow = COLUMNS * BYTES_PER_PIXEL[format] + padding;
+  const { format = 'rgba', mirrored = false, padding = 0 } = layout ?? {};
+  const bytesPerRow = COLUMNS * BYTES_PER_PIXEL + padding;
   const pixels = new Uint8Array(bytesPerRow * ROWS).fill(99);
   for (let y = 0; y < ROWS; y++) {
     for (let x = 0; x < COLUMNS; x++) {
-      const at = y * bytesPerRow + (mirrored ? COLUMNS - 1 - x : x) * BYTES_PER_PIXEL[format];
+      const at = y * bytesPerRow + (mirrored ? COLUMNS - 1 - x : x) * BYTES_PER_PIXEL;
       pixels.set(format === 'bgra' ? colour(x, y).reverse() : colour(x, y), at);
     }
   }
@@ -30,7 +30,7 @@ test('a crop holds the pixels under its region and black beyond the picture, in 
     angle: number(-1, 1).map((halfTurns) => halfTurns * Math.PI),
   });
   const layouts = fc.record({
-    format: fc.constantFrom('rgb', 'rgba', 'bgra'),
+    format: fc.constantFrom('rgba', 'bgra'),
     mirrored: fc.boolean(),
     padding: fc.constantFrom(0, 16),
   });
@@ -55,6 +55,22 @@ test('a crop holds the pixels under its region and black beyond the picture, in 
       });
     }),
     { seed: 5 },
+  );
+});
+
+test('smoothing gives each channel the mean of nine pixels, whatever the others and the alpha hold', () => {
+  const bytes = fc.uint8Array({ minLength: 36, maxLength: 36 });
+  fc.assert(
+    fc.property(bytes, (pixels) => {
+      const crop = createCrop(2, 0);
+      const picture = { pixels, format: 'rgba', columns: 3, rows: 3, bytesPerRow: 12, mirrored: false };
+      fillCrop(crop, picture, { centre: { x: 0.5, y: 0.5 }, side: 0.1, angle: 0 }, { gain: 1, noisy: true });
+      for (const channel of [0, 1, 2]) {
+        const sum = pixels.reduce((total, byte, at) => total + (at % 4 === channel ? byte : 0), 0);
+        expect(crop.values[channel]).toBeCloseTo(sum / 9 / 255, 6);
+      }
+    }),
+    { seed: 6, examples: [[new Uint8Array(36).fill(255)]] },
   );
 });
 

@@ -1,5 +1,5 @@
 import type { Exposure } from './gain';
-import { BYTES_PER_PIXEL, type Picture, placeIn, type Region } from './picture';
+import { type Picture, placeIn, type Region } from './picture';
 
 /** A model's square RGB input. It is written over for each frame. */
 export interface Crop {
@@ -21,13 +21,14 @@ interface Walk {
   end: number;
 }
 
-/** Where a picture's bytes are. */
+/** A picture with each pixel as one number, whose lowest byte is the first. */
 interface Layout {
-  pixels: Picture['pixels'];
-  firstRed: number;
+  pixels: Int32Array;
+  firstPixel: number;
   toNextRow: number;
   toNextColumn: number;
-  toGreen: number;
+  /** Which of red, green and blue the first byte is. The third is the other end. */
+  firstChannel: 0 | 2;
 }
 
 const ONE = 65_536;
@@ -54,13 +55,13 @@ function copyNearest(
   { x, y, xStep, yStep, first, end }: Walk,
 ): void {
   'worklet';
-  const { pixels, firstRed, toNextRow, toNextColumn, toGreen } = layout;
-  const toBlue = 2 * toGreen;
+  const { pixels, firstPixel, toNextRow, toNextColumn, firstChannel } = layout;
+  const thirdChannel = 2 - firstChannel;
   for (let at = first; at < end; at += 3) {
-    const red = firstRed + (y >> 16) * toNextRow + (x >> 16) * toNextColumn;
-    values[at] = tones[pixels[red]!]!;
-    values[at + 1] = tones[pixels[red + toGreen]!]!;
-    values[at + 2] = tones[pixels[red + toBlue]!]!;
+    const pixel = pixels[firstPixel + (y >> 16) * toNextRow + (x >> 16) * toNextColumn]!;
+    values[at + firstChannel] = tones[pixel & 0xff]!;
+    values[at + 1] = tones[(pixel >> 8) & 0xff]!;
+    values[at + thirdChannel] = tones[(pixel >> 16) & 0xff]!;
     x += xStep;
     y += yStep;
   }
@@ -73,32 +74,39 @@ function copySmoothed(
   { x, y, xStep, yStep, first, end }: Walk,
 ): void {
   'worklet';
-  const { pixels, firstRed, toNextRow, toNextColumn: one, toGreen } = layout;
-  const two = 2 * one;
+  const { pixels, firstPixel, toNextRow, toNextColumn, firstChannel } = layout;
+  const thirdChannel = 2 - firstChannel;
+  const secondPixel = firstPixel + toNextColumn;
   for (let at = first; at < end; at += 3) {
-    let top = firstRed + (y >> 16) * toNextRow + (x >> 16) * one;
-    for (let channel = at; channel < at + 3; channel++) {
-      const middle = top + toNextRow;
-      const bottom = middle + toNextRow;
-      // prettier-ignore
-      const sum =
-        pixels[top]!    + pixels[top + one]!    + pixels[top + two]! +
-        pixels[middle]! + pixels[middle + one]! + pixels[middle + two]! +
-        pixels[bottom]! + pixels[bottom + one]! + pixels[bottom + two]!;
-      values[channel] = tones[sum]!;
-      top += toGreen;
-    }
+    const top = secondPixel + (y >> 16) * toNextRow + (x >> 16) * toNextColumn;
+    const middle = top + toNextRow;
+    const bottom = middle + toNextRow;
+    // prettier-ignore
+    const a = pixels[top - 1]!,    b = pixels[top]!,    c = pixels[top + 1]!,
+          d = pixels[middle - 1]!, e = pixels[middle]!, f = pixels[middle + 1]!,
+          g = pixels[bottom - 1]!, h = pixels[bottom]!, i = pixels[bottom + 1]!;
+    // Red and blue are added up together, 16 bits apart. Green is what they leave of the whole sum.
+    // prettier-ignore
+    const ends = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) +
+                 (d & 0xff00ff) + (e & 0xff00ff) + (f & 0xff00ff) +
+                 (g & 0xff00ff) + (h & 0xff00ff) + (i & 0xff00ff);
+    values[at + firstChannel] = tones[ends & 0xfff]!;
+    values[at + 1] = tones[((a + b + c + d + e + f + g + h + i - ends) >> 8) & 0xfff]!;
+    values[at + thirdChannel] = tones[ends >> 16]!;
     x += xStep;
     y += yStep;
   }
 }
 
-function layoutOf({ pixels, format, columns, bytesPerRow, mirrored }: Picture): Layout {
+function layoutOf({ pixels: bytes, format, columns, bytesPerRow, mirrored }: Picture): Layout {
   'worklet';
-  const bytes = BYTES_PER_PIXEL[format];
-  const toGreen = format === 'bgra' ? -1 : 1;
-  const firstRed = 1 - toGreen + (mirrored ? (columns - 1) * bytes : 0);
-  return { pixels, firstRed, toNextRow: bytesPerRow, toNextColumn: mirrored ? -bytes : bytes, toGreen };
+  return {
+    pixels: new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2),
+    firstPixel: mirrored ? columns - 1 : 0,
+    toNextRow: bytesPerRow >> 2,
+    toNextColumn: mirrored ? -1 : 1,
+    firstChannel: format === 'bgra' ? 2 : 0,
+  };
 }
 
 /**

@@ -16,7 +16,7 @@ export interface Exposure {
   noisy: boolean;
 }
 
-export function meter({ pixels, format, columns, rows, bytesPerRow }: Picture): Exposure {
+export function meter({ pixels, columns, rows, bytesPerRow }: Picture): Exposure {
   'worklet';
   const levels = new Uint8Array(GRID * GRID);
   const steps = new Uint8Array(GRID * GRID);
@@ -24,7 +24,7 @@ export function meter({ pixels, format, columns, rows, bytesPerRow }: Picture): 
   for (let cell = 0; cell < levels.length; cell++) {
     const column = Math.floor((((cell % GRID) + 0.5) * columns) / GRID);
     const row = Math.floor(((Math.floor(cell / GRID) + 0.5) * rows) / GRID);
-    const at = row * bytesPerRow + column * BYTES_PER_PIXEL[format];
+    const at = row * bytesPerRow + column * BYTES_PER_PIXEL;
     const level = (pixels[at]! + 2 * pixels[at + 1]! + pixels[at + 2]!) >> 2;
     levels[cell] = level;
     steps[cell] = Math.abs(pixels[at + 1]! - pixels[at + 1 + bytesPerRow]!);

@@ -1,11 +1,11 @@
 import type { Point } from '../pose';
 
-export const BYTES_PER_PIXEL = { rgb: 3, rgba: 4, bgra: 4 };
+export const BYTES_PER_PIXEL = 4;
 
 /** An upright camera frame, read where the camera left it. */
 export interface Picture {
   pixels: Uint8Array | Uint8ClampedArray;
-  format: keyof typeof BYTES_PER_PIXEL;
+  format: 'rgba' | 'bgra';
   columns: number;
   rows: number;
   /** Cameras pad their rows. */

@@ -10,11 +10,11 @@ interface Someone {
 }
 
 const PICTURE: Picture = {
-  pixels: new Uint8Array(96),
-  format: 'rgb',
+  pixels: new Uint8Array(128),
+  format: 'rgba',
   columns: 8,
   rows: 4,
-  bytesPerRow: 24,
+  bytesPerRow: 32,
   mirrored: false,
 };
 const planker: Someone = { hips: { x: 0.6, y: 0.7 }, head: { x: 0.3, y: 0.7 }, score: 0.95 };
