@@ -19,11 +19,30 @@ describe('the frozen version 1', () => {
     expect(Object.keys(version1)).toEqual(expect.arrayContaining(RECORD_KEYS));
   });
 
-  test('opens whole, through an interrupted launch and two more', async () => {
+  test.each(['before', 'after'])(
+    'loses nothing to a death %s each write of its first launch',
+    async (when) => {
+      let deaths = 0;
+      for (; ; deaths++) {
+        // Months later, so that the launch has a morning to settle and January to fold into its tally.
+        const phone = phoneWith(frozenDisk(), jan(100, '12:00'));
+        phone.killAt('storageWrite', deaths + 1, when);
+        await phone.openApp();
+        if (phone.app) break;
+        await relaunch(phone);
+        await relaunch(phone);
+        const { alarms, mornings, app } = phone.inspect();
+        expect([alarms.length, mornings.length, app.best]).toEqual([3, 120, 40]);
+        const wins = outcomes(phone).filter((outcome) => outcome === 'won').length;
+        expect(state(phone).earlier.tally.wins).toBe(wins);
+      }
+      expect(deaths).toBeGreaterThan(1);
+    },
+  );
+
+  test('opens whole, through two launches', async () => {
     const phone = phoneWith(frozenDisk());
-    phone.killAt('storageWrite', 1, 'after');
     await phone.openApp();
-    await relaunch(phone);
     await relaunch(phone);
 
     const { alarms, mornings, app } = phone.inspect();
