@@ -1,7 +1,9 @@
-import { addDaily, control, ring, see, startMission, tap } from './harness/steps';
+import { addDaily, control, ring, see, solve, startMission, tap } from './harness/steps';
 import { at, onBothPlatforms, page, phone, withDevPhone } from './harness/underTest';
 
 withDevPhone({ viewport: { width: 320, height: 568 } });
+
+const KEYS = [...'0123456789', 'Backspace', 'Submit'];
 
 /** The names of everything that the Tab key reaches. */
 async function tabStops(): Promise<string[]> {
@@ -62,7 +64,18 @@ onBothPlatforms(() => {
     await expectWhollyOnScreen(control('button', /^Start mission/));
     await startMission();
     await see('The camera is off');
-    for (const key of [...'0123456789', 'Backspace', 'Submit'])
-      await expectWhollyOnScreen(control('button', key));
+    for (const key of KEYS) await expectWhollyOnScreen(control('button', key));
+  });
+
+  test('so are the way out, its hard problem, the answer and every key', async () => {
+    await phone.setDevice({ fontScale: 2, screenReader: true });
+    await ring({ label: 'W'.repeat(40) });
+    await startMission();
+    await tap('Do hard math instead');
+    await expectWhollyOnScreen(control('heading', /^\d+ times \d (plus|minus) \d+$/));
+    await expectWhollyOnScreen(control('status', 'Answer: empty'));
+    for (const key of KEYS) await expectWhollyOnScreen(control('button', key));
+    await solve(1);
+    await see('Problem 2 of 8');
   });
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { BackHandler } from 'react-native';
+import { ScreenStack } from 'react-native-screens';
 
 import { renderDaywon } from '../../dev/renderDaywon';
 
@@ -70,6 +71,23 @@ test('neither the back button nor a link leaves a pending morning', async () => 
   for (const link of ['daywon://alarms', 'daywon://new']) await phone.openApp(link);
   expect(screen.getAllByRole('button', { includeHiddenElements: true })).toHaveLength(1);
   expect(phone.inspect()).toMatchObject({ sounding: true, mornings: [{ outcome: 'pending' }] });
+});
+
+test('a pending morning has no stack for an edge swipe to pop, and the escape gesture leaves it on top', async () => {
+  const { phone, press, ring } = await renderDaywon();
+  async function expectNoEscapeFrom(title) {
+    expect(screen.UNSAFE_queryByType(ScreenStack)).toBeNull();
+    fireEvent(heading(title), 'accessibilityEscape');
+    await phone.settle();
+    expect(heading(title)).toBeOnTheScreen();
+    expect(phone.inspect()).toMatchObject({ sounding: true, mornings: [{ outcome: 'pending' }] });
+  }
+  await press('Settings');
+  expect(screen.UNSAFE_queryByType(ScreenStack)).not.toBeNull();
+  await ring();
+  await expectNoEscapeFrom('7:00 AM');
+  await press(/^Start mission/);
+  await expectNoEscapeFrom('Push-ups');
 });
 
 test('Ringing warms the pose model up, but only once it is on screen', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { renderDaywon } from '../../../dev/renderDaywon';
+import { DAILY, jan, relaunch } from '../../../dev/sampleMorning';
 
 const WEEKDAYS = { repeatDays: [1, 2, 3, 4, 5] };
 
@@ -34,6 +35,14 @@ test('the countdown ticks once a minute, follows the clock and the zone, and res
   expect(phone.app.timers.waiting).toBe(0);
 });
 
+test('on the night that the clocks go back, 07:00 is 9 h from 23:00 and rings once', async () => {
+  const { phone } = await renderDaywon({ now: '2027-11-06T23:00:00-04:00' });
+  await phone.addAlarm(DAILY);
+  expect(screen.getByText('in 9 h')).toBeOnTheScreen();
+  await phone.advanceTo('2027-11-07T15:00Z', 0);
+  expect(phone.inspect().mornings).toMatchObject([{ rangAt: '2027-11-07T12:00:00.000Z' }]);
+});
+
 test('an evening alarm switched on at bedtime shows its PM at body size, and 20 h to go', async () => {
   const { phone, press } = await renderDaywon({ now: '2027-01-11T23:00:00-05:00' });
   await phone.addAlarm({ ...WEEKDAYS, time: '19:00', enabled: false });
@@ -52,6 +61,46 @@ test('says what stands in the way of a ring, and links to its fix', async () => 
   expect(screen.queryByText('Ready to ring')).toBeNull();
   await press(/^Alarms aren’t allowed/);
   expect(phone.scheduler.onOpenFix).toHaveBeenCalledWith('alarmPermission');
+});
+
+test('the notice of an alarm that could not ring links to its fix', async () => {
+  const { phone, press } = await renderDaywon();
+  await phone.addAlarm(DAILY);
+  await phone.forceQuit();
+  await phone.setPermission('alarms', false);
+  await phone.advanceTo(jan(11, '09:00'));
+  await phone.openApp();
+  expect(screen.getByText('Your 7:00 AM alarm could not ring')).toBeOnTheScreen();
+  phone.scheduler.onOpenFix = jest.fn();
+  await press('Fix in Settings');
+  expect(phone.scheduler.onOpenFix.mock.calls).toEqual([['alarmPermission']]);
+});
+
+test.each([
+  ['won', (phone) => phone.act((actions) => actions.finishMission()), 'Start the day'],
+  ['skipped', (phone) => phone.act((actions) => actions.emergencySkip()), 'Continue'],
+  ['lost', (phone) => phone.advanceBy(30 * 60_000, 0), 'Continue'],
+])('a one-off that was %s shows as off after a relaunch', async (_, end, onward) => {
+  const { phone, buyPro, press, ring } = await renderDaywon();
+  await buyPro();
+  await ring();
+  await end(phone);
+  await press(onward);
+  await relaunch(phone);
+  expect(screen.getByRole('switch', { name: /^7:00 AM/ })).not.toBeChecked();
+  expect(screen.getByText('All your alarms are off')).toBeOnTheScreen();
+});
+
+test('an alarm disabled while it rings shows the loss, which its switch doesn’t undo', async () => {
+  const { phone, press } = await afterAWin(jan(11, '06:00'));
+  await phone.advanceTo(jan(12, '07:02'), 0);
+  await phone.act((actions) => actions.setEnabled(phone.inspect().alarms[0].id, false));
+  expect(screen.getByRole('heading', { name: 'Morning lost' })).toBeOnTheScreen();
+  await press('Continue');
+  await press(/^7:00 AM/, 'switch');
+  expect(screen.getByLabelText('Streak: 0 days')).toBeOnTheScreen();
+  expect(screen.getByText('in 23 h 58 min')).toBeOnTheScreen();
+  expect(phone.inspect().sounding).toBe(false);
 });
 
 test('a failure to arm is shown until a retry works', async () => {
@@ -82,6 +131,20 @@ test('switching on an alarm that clashes is refused on its row, until the cause 
   expect(screen.getByText(/“Work” already rings on Monday/)).toBeOnTheScreen();
   await press(/Work/, 'switch');
   expect(screen.queryByText(/already rings/)).toBeNull();
+});
+
+test('Alarms, the widget and the system agree after Skip next, and after its undo', async () => {
+  const { phone, press } = await renderDaywon({ now: jan(10, '20:00') });
+  function expectNext(words, nextRingAt) {
+    expect(screen.getByRole('timer')).toHaveTextContent(words, { exact: false });
+    expect(phone.inspect()).toMatchObject({ nextRingAt, widget: { nextRingAt } });
+  }
+  await phone.addAlarm(WEEKDAYS);
+  await press(/^More for/);
+  await press(/^Skip next/);
+  expectNext('Tuesday, 7:00 AM', jan(12, '07:00'));
+  await press(/^Undo skip/);
+  expectNext('Tomorrow, 7:00 AM', jan(11, '07:00'));
 });
 
 test('Skip next warns when it would end a streak, and can be undone', async () => {

@@ -99,6 +99,8 @@ test('on the day of a daylight-saving gap, a time inside it is still stored as c
   expect(stored()).toMatchObject([{ time: '02:05' }]);
   expect(screen.getByText('2:05')).toBeOnTheScreen();
   expect(phone.scheduler.nextRingAt).toBe(Date.parse('2027-03-29T00:05Z'));
+  await press(/^2:05 AM, /);
+  expect(shownTime()).toBe('2 05 AM');
 });
 
 test('nothing leaks from one alarm’s editor into another’s', async () => {

@@ -55,6 +55,23 @@ test.each([
   },
 );
 
+test.each([
+  ['sky', 0, 'Take photo'],
+  ['meditation', 60_000, "I'm up"],
+])('with a lifetime unlock, %s is won after 400 days offline', async (missionType, wait, finish) => {
+  const { phone, buyPro, press, ring, skyClassifier } = await renderDaywon();
+  await buyPro();
+  phone.billing.mode = 'offline';
+  await phone.forceQuit();
+  await phone.advanceBy(400 * 86_400_000);
+  skyClassifier.script(0.6);
+  await ring({ missionType });
+  await press(/^Start mission/);
+  await phone.advanceBy(wait);
+  await press(finish);
+  expect(phone.inspect().mornings).toMatchObject([{ outcome: 'won', missionType }]);
+});
+
 test('time away from the app is not taken for a broken camera', async () => {
   const { phone } = await start(await renderDaywon(), 'pushups');
   await phone.leaveApp();

@@ -4,7 +4,7 @@ import { PRODUCT_IDS } from '@/services/billing/productIds';
 
 import { SLOW_STORE_DELAY } from '../../../dev/FakeBillingService';
 import { renderDaywon } from '../../../dev/renderDaywon';
-import { buy } from '../../../dev/sampleMorning';
+import { buy, phoneOn } from '../../../dev/sampleMorning';
 
 async function openPaywall(mode = 'succeed') {
   const app = await renderDaywon();
@@ -57,6 +57,18 @@ test('an unreachable store can be tried again, and a slow one disables all but C
   await phone.advanceBy(SLOW_STORE_DELAY);
   expect(isPro(phone)).toBe(true);
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('Restore brings a lifetime unlock back after a reinstall whose first launch was offline', async () => {
+  const earlier = await phoneOn(10, 'ios');
+  await buy(earlier, 'lifetime');
+  const { phone, press } = await renderDaywon({ billing: { ...earlier.billing.save(), mode: 'offline' } });
+  phone.billing.mode = 'succeed';
+  await press('Settings');
+  await press('Get Daywon Pro');
+  expect(isPro(phone)).toBe(false);
+  await press('Restore purchases');
+  expect(isPro(phone)).toBe(true);
 });
 
 test('a subscriber who moves to lifetime is told to cancel, there and in Settings', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FakePhone } from '../../../dev/FakePhone';
 import { renderDaywon } from '../../../dev/renderDaywon';
+import { DAILY, jan, phoneOn, winDays } from '../../../dev/sampleMorning';
 import { sampleDisk } from '../../../dev/system/sampleHistory';
 
 const A_FRIDAY = { now: '2027-01-22T06:00:00Z', zone: 'UTC' };
@@ -29,6 +30,31 @@ test('day one invites, and a morning outlives its alarm', async () => {
   expect(screen.getByLabelText('Week of Jan 11: 0% won')).toBeOnTheScreen();
   await press('Monday, lost');
   expect(screen.getByText('7:00 AM')).toBeOnTheScreen();
+});
+
+test('an emergency skip between two wins keeps the streak, and the week at 100%', async () => {
+  const earlier = await phoneOn(8, 'ios');
+  await earlier.addAlarm(DAILY);
+  await winDays(earlier, 8, 11);
+  const { phone, press, buyPro } = await renderDaywon({ now: jan(12, '06:59'), disk: earlier.storage.disk });
+  await buyPro();
+  await phone.advanceTo(jan(12, '07:00'));
+  await phone.act((actions) => actions.emergencySkip());
+  await press('Continue');
+  expect(screen.getByLabelText('Streak: 4 days')).toBeOnTheScreen();
+
+  await phone.advanceTo(jan(13, '07:00'), 0);
+  await phone.act((actions) => actions.finishMission());
+  await press('Start the day');
+  await press('Stats');
+  for (const label of [
+    'Current streak: 5 days',
+    'Week of Jan 11: 100% won',
+    'Monday, won',
+    'Tuesday, skipped',
+    'Wednesday, won',
+  ])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('without Pro it shows seven days and all-time streaks, and reads no old month', async () => {

@@ -12,6 +12,7 @@ import {
   winAt,
   winDays,
 } from '../../../dev/sampleMorning';
+import { encode } from '../persistence/format';
 import { situationOf } from '../selectors';
 
 describe.each(PLATFORMS)('on %s', (platform) => {
@@ -38,6 +39,8 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await phone.addAlarm({ time: '08:00', repeatDays: [3] });
     await phone.forceQuit();
     phone.scheduler.wipe();
+    const stale = phone.inspect().alarms.map((alarm) => ({ ...alarm, systemAlarmId: `old ${alarm.time}` }));
+    phone.storage.disk.set('alarms', encode(stale));
     await relaunch(phone);
     await relaunch(phone);
     expect(await armed()).toEqual(['06:00 1', '08:00 3']);
@@ -62,8 +65,21 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     await relaunch(phone);
     expect(await armed()).toEqual([]);
     phone.scheduler.fireGhost();
+    await phone.settle();
+    expect(phone.inspect().sounding).toBe(false);
     await phone.advanceBy(60_000);
     expect(phone.inspect()).toMatchObject({ sounding: false, nextRingAt: null, mornings: [] });
+  });
+
+  test.each(['07:01', '09:00'])('nor does one that rang with the app closed until %s', async (time) => {
+    await phone.forceQuit();
+    phone.scheduler.plantGhost();
+    await phone.advanceTo(jan(11, '07:00'));
+    expect(phone.inspect().sounding).toBe(true);
+    await phone.advanceTo(jan(11, time));
+    await phone.openApp();
+    expect(phone.inspect()).toMatchObject({ sounding: false, nextRingAt: null, mornings: [] });
+    expect(phone.store.getState()).toMatchObject({ run: null, verdict: null });
   });
 
   test('a failure to arm is shown, and tried again', async () => {
@@ -127,6 +143,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
     await phone.act((app) => app.skipNext(id));
     await phone.reboot();
+    expect(next()).toEqual([jan(12, '07:00'), jan(12, '07:00')]);
+    // A launch arms from storage, so it would undo a skip that only the system held.
+    await phone.openApp();
     await phone.advanceTo(jan(11, '07:00:10'));
     expect(phone.inspect().sounding).toBe(false);
     await phone.advanceTo(jan(12, '07:00:10'));

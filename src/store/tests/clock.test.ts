@@ -48,6 +48,19 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(phone.inspect().widget).toEqual(widget);
   });
 
+  test('a 02:30 that daylight saving leaves out rings once at 03:30, and is still stored as 02:30', async () => {
+    await phone.act((app) => app.eraseAll());
+    await phone.advanceTo('2027-03-13T22:00-05:00');
+    await phone.addAlarm({ ...DAILY, time: '02:30' });
+    await winAt(phone, '2027-03-14T07:32Z');
+    await phone.advanceTo('2027-03-14T12:00Z');
+    expect(phone.inspect()).toMatchObject({
+      alarms: [{ time: '02:30' }],
+      mornings: [{ outcome: 'won', rangAt: '2027-03-14T07:30:00.000Z' }],
+      nextRingAt: '2027-03-15T06:30:00.000Z',
+    });
+  });
+
   test('a phone that is switched on in another zone rings by its clock', async () => {
     await phone.powerOff();
     await phone.setZone('America/Chicago');

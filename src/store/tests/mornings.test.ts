@@ -48,6 +48,7 @@ describe.each(PLATFORMS)('with a streak of 4 on %s', (platform) => {
   test('a force-quit ends neither the ring nor the progress, and a repeated event adds nothing', async () => {
     await phone.advanceTo(jan(11, '07:01'));
     await phone.act((app) => app.recordProgress(6));
+    const { mornings } = phone.inspect();
     await phone.forceQuit();
     await phone.advanceTo(jan(11, '07:01:30'));
     expect(phone.inspect().sounding).toBe(true);
@@ -55,17 +56,29 @@ describe.each(PLATFORMS)('with a streak of 4 on %s', (platform) => {
     await phone.advanceTo(jan(11, '07:10'));
     await phone.openApp();
     expect(outcomes(phone).slice(4)).toEqual(['pending']);
+    expect(phone.inspect().mornings).toEqual(mornings);
     expect(state().run.done).toBe(6);
     expect(Object.values(state().deadlines)).toEqual([phone.clock.monotonic() + 20 * 60_000]);
   });
 
-  test('after a force-stop the morning is lost and the alarm is armed again', async () => {
+  test.each([
+    ['forceQuit', '07:31'],
+    ['forceStop', '12:00'],
+  ])('after a %s, at %s the morning is lost and every alarm is armed again', async (end, time) => {
+    await phone.addAlarm({ time: '09:00', repeatDays: [2] });
     await phone.advanceTo(jan(11, '07:01'));
-    await phone.forceStop();
-    await phone.advanceTo(jan(11, '12:00'));
+    await phone[end]();
+    await phone.advanceTo(jan(11, time));
     await phone.openApp();
     expect(outcomes(phone).slice(4)).toEqual(['lost']);
-    expect(phone.inspect()).toMatchObject({ app: { streak: 0 }, nextRingAt: jan(12, '07:00') });
+    expect(phone.inspect()).toMatchObject({
+      sounding: false,
+      app: { streak: 0 },
+      nextRingAt: jan(12, '07:00'),
+    });
+    await phone.forceQuit();
+    await phone.advanceTo(jan(12, '09:00'));
+    expect(phone.inspect().sounding).toBe(true);
   });
 
   test('a loss in the background is shown once, even if the app is killed first', async () => {

@@ -40,6 +40,26 @@ test('solved problems stay solved through a wrong answer and a re-fire', async (
   });
 });
 
+test.each([
+  ['easy', 3],
+  ['normal', 5],
+  ['hard', 8],
+])('%s math is won by typing %i answers worked out from the screen', async (difficulty, problems) => {
+  const { solve } = await startMath(difficulty);
+  await solve(problems);
+  expect(screen.getByText('Morning won')).toBeOnTheScreen();
+});
+
+test('each key types its own digit', async () => {
+  const { press, type } = await startMath();
+  await type(1);
+  for (const digit of '0123456789') {
+    await type(digit);
+    expect(answer()).toBe(`1${digit}`);
+    await press('Backspace');
+  }
+});
+
 test('backspace edits, empty actions do nothing, and input stops at a length that fits', async () => {
   const { press, type } = await startMath();
   const shown = problem();
