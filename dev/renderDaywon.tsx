@@ -31,18 +31,23 @@ export async function renderDaywon(start: Partial<PhoneStart> = {}, replaced: Pa
 
   const camera = new DevCamera();
   const skyClassifier = new FakeSkyClassifier();
+  let mount = () => {};
   const phone = new FakePhone(
     { ...A_MONDAY, ...start },
     {
       launch(app) {
         const poseDetector = new FakePoseDetector({ clock: app.services.clock, camera });
         const services = { ...app.services, poseDetector, skyClassifier, ...replaced };
-        const { unmount } = render(
-          <SafeAreaProvider initialMetrics={METRICS}>
-            <App {...launch(services, (store) => (app.store = store))} />
-          </SafeAreaProvider>,
-        );
-        app.died.subscribe(unmount);
+        const launched = launch(services, (store) => (app.store = store));
+        mount = () => {
+          const { unmount } = render(
+            <SafeAreaProvider initialMetrics={METRICS}>
+              <App {...launched} />
+            </SafeAreaProvider>,
+          );
+          app.died.subscribe(unmount);
+        };
+        mount();
       },
       settle: () => act(() => new Promise<void>((resolve) => setImmediate(resolve))),
     },
@@ -65,6 +70,14 @@ export async function renderDaywon(start: Partial<PhoneStart> = {}, replaced: Pa
     skyClassifier,
     press,
     type,
+    /** Android ends the activity, and often keeps the process. */
+    async reopenActivity() {
+      await phone.leaveApp();
+      screen.unmount();
+      await phone.settle();
+      mount();
+      await phone.openApp();
+    },
     buyPro: () => phone.act((actions) => actions.purchase(PRODUCT_IDS.lifetime)),
     /** Sets an alarm, and waits for it to ring. */
     async ring(fields?: Partial<Alarm>) {

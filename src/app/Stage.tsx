@@ -17,6 +17,7 @@ import { useWayOut } from './missions/useWayOut';
 import { holdsDraft } from './navigation/routes';
 import { useLinks } from './navigation/useLinks';
 import { RingingScreen } from './ringing/RingingScreen';
+import { useClearOnClose } from './useClearOnClose';
 
 const MissionScreen = deferred(async () => (await import('./missions/MissionScreen')).MissionScreen);
 const OutcomeScreen = deferred(async () => (await import('./outcome/OutcomeScreen')).OutcomeScreen);
@@ -24,11 +25,9 @@ const Navigator = deferred(async () => (await import('./navigation/Navigator')).
 
 const preloadMission = () => void MissionScreen.preload().then(OutcomeScreen.preload);
 
-const sceneFor = (purpose: MissionRun['purpose'], morningId?: string) => `${purpose} ${morningId}`;
-
 /** Changes with each new ring or rehearsal, and not with its progress or with an alarm that joins it. */
 function sceneOf({ run, rehearsalFinished, verdict }: AppState): string {
-  if (run && !rehearsalFinished) return sceneFor(run.purpose, run.morningIds[0]);
+  if (run && !rehearsalFinished) return `${run.purpose} ${run.morningIds[0]}`;
   return run || verdict ? 'outcome' : 'evening';
 }
 
@@ -49,11 +48,14 @@ export function Stage({ startedMorningId }: StageProps) {
   const display = useAppState(({ device: { fontScale, reduceMotion } }) => ({ fontScale, reduceMotion }));
   const [routes, setRoutes] = useState<NavigationState>();
   const [link, setLink] = useState<LinkTarget | null>(null);
-  const [started, setStarted] = useState(startedMorningId && sceneFor('morning', startedMorningId));
+  const [started, setStarted] = useState(
+    run?.morningIds.some((id) => id === startedMorningId) ? scene : null,
+  );
   const isMorning = useAppState(({ run, verdict }) => run?.purpose === 'morning' || verdict !== null);
   if (started !== null && started !== scene) setStarted(null);
   if (isMorning && routes && !holdsDraft(routes)) setRoutes(undefined);
 
+  useClearOnClose();
   useLinks((target, state) => {
     if (state.verdict && !isNews(state.verdict)) dismissVerdict();
     if (!state.run) setLink(target);

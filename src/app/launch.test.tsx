@@ -74,3 +74,36 @@ test('so does a crash in the first frame', async () => {
   expect(console.error).toHaveBeenCalled();
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
+
+test('an early tap counts when the morning that began the mission is already lost', async () => {
+  const { phone, press, ring } = await renderDaywon({ platform: 'android' });
+  await phone.addAlarm({ time: '07:15' });
+  await ring({ time: '07:00' });
+  await phone.forceQuit();
+  await phone.advanceBy(35 * 60_000);
+  phone.storage.delayMs = 1000;
+  await phone.openApp();
+  await press(/^Start mission/);
+  await phone.advanceBy(5000);
+  expect(heading('Push-ups')).toBeOnTheScreen();
+});
+
+test('a new activity in the same process keeps a ring and an armed test, but no practice or old win', async () => {
+  const { phone, press, ring, reopenActivity } = await renderDaywon({ platform: 'android' });
+  await press('Add alarm');
+  await press('Try mission');
+  await reopenActivity();
+  expect(heading('Alarms')).toBeOnTheScreen();
+
+  await phone.act((actions) => actions.testAlarm());
+  await reopenActivity();
+  await phone.advanceBy(10_000);
+  await press('End test');
+
+  await ring();
+  await reopenActivity();
+  expect(startButton()).toBeOnTheScreen();
+  await phone.act((actions) => actions.finishMission());
+  await reopenActivity();
+  expect(heading('Alarms')).toBeOnTheScreen();
+});
