@@ -1,4 +1,5 @@
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useActions } from '@/hooks/useActions';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 
@@ -10,7 +11,8 @@ interface CancelSubscriptionSheetProps {
 }
 
 export function CancelSubscriptionSheet({ productId, onDone }: CancelSubscriptionSheetProps) {
-  const { billing, device } = useServices();
+  const { device } = useServices();
+  const { manageSubscription } = useActions();
   const { attempt, busy, refusal } = useAttempt();
   return (
     <ConfirmSheet
@@ -21,7 +23,7 @@ export function CancelSubscriptionSheet({ productId, onDone }: CancelSubscriptio
       variant="morning"
       busy={busy}
       error={refusal?.message}
-      onConfirm={() => attempt(() => billing.manageSubscription(productId).then(onDone))}
+      onConfirm={() => attempt(() => manageSubscription(productId).then(onDone))}
       onCancel={onDone}
     />
   );

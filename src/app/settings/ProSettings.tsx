@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { Banner } from '@/components/Banner';
 import { Note } from '@/components/Note';
 import { Row } from '@/components/Row';
@@ -21,8 +23,8 @@ interface ProSettingsProps {
 }
 
 export function ProSettings({ onUpgrade }: ProSettingsProps) {
-  const { appLock, billing, clock } = useServices();
-  const { chooseLockedApps } = useActions();
+  const { appLock, clock } = useServices();
+  const { checkSubscription, chooseLockedApps, manageSubscription } = useActions();
   const { attempt, refusal } = useAttempt();
   const { waitingFor, message, restore } = useCheckout();
   const setUpLock = useBedtimeLockSetup();
@@ -34,12 +36,18 @@ export function ProSettings({ onUpgrade }: ProSettingsProps) {
       mayLock: permissions.screenTime === 'granted',
     }),
   );
+  const foreground = useAppState((state) => state.foreground);
   const skipsLeft = useFact(() => skipsLeftOf({ skips }, clock));
 
   const { isPro, source } = entitlement;
   const subscription = subscriptionOf(entitlement);
-  const manage = subscription ? () => attempt(() => billing.manageSubscription(subscription)) : undefined;
+  const manage = subscription ? () => attempt(() => manageSubscription(subscription)) : undefined;
   const locked = { pro: true, onPress: onUpgrade };
+
+  useEffect(() => {
+    // It may just have been cancelled in the store. Without an answer, what we hold stands.
+    if (subscription && foreground) void Promise.allSettled([checkSubscription()]);
+  }, [subscription, foreground, checkSubscription]);
 
   return (
     <>

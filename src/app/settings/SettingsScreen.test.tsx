@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { PRODUCT_IDS } from '@/services/billing/productIds';
+
 import { renderDaywon } from '../../../dev/renderDaywon';
 
 test('a permission is asked for or opened in the system’s settings, and is read again on return', async () => {
@@ -48,4 +50,34 @@ test('erasing says what is kept, keeps it, and ends on the empty Alarms', async 
   expect(screen.getByText('No alarms yet')).toBeOnTheScreen();
   expect(phone.scheduler.nextRingAt).toBeNull();
   expect(phone.app.store.getState().entitlement.isPro).toBe(true);
+});
+
+describe('a subscription', () => {
+  async function subscribed() {
+    const app = await renderDaywon();
+    await app.phone.act((actions) => actions.purchase(PRODUCT_IDS.monthly));
+    await app.press('Settings');
+    expect(screen.getByText('Monthly · renews Feb 10, 2027')).toBeOnTheScreen();
+    return app;
+  }
+
+  test('cancelled in a sheet over the app shows its end at once', async () => {
+    const { phone, press } = await subscribed();
+    phone.billing.onManage = () => phone.billing.cancelRenewal();
+    await press('Manage subscription');
+    expect(screen.getByText('Monthly · ends Feb 10, 2027')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['succeed', 'ends'],
+    ['offline', 'renews'],
+  ])('cancelled in another app, with the store set to %s, says "%s" on return', async (mode, word) => {
+    const { phone, press } = await subscribed();
+    await press('Manage subscription');
+    await phone.leaveApp();
+    phone.billing.cancelRenewal();
+    phone.billing.mode = mode;
+    await phone.openApp();
+    expect(screen.getByText(`Monthly · ${word} Feb 10, 2027`)).toBeOnTheScreen();
+  });
 });

@@ -47,6 +47,15 @@ export function billingActions(context: Context) {
       return result.status;
     },
 
+    /** Neither store tells the app when a subscription is cancelled. */
+    checkSubscription: () => checkEntitlement(context, 'hint'),
+
+    /** Apple's page is a sheet over the app, and this resolves as it closes. Google's is another app. */
+    async manageSubscription(productId: string): Promise<void> {
+      await billing.manageSubscription(productId);
+      void Promise.allSettled([checkEntitlement(context, 'hint')]);
+    },
+
     /** Resolves with whether there was anything to restore. */
     async restorePurchases(): Promise<boolean> {
       const purchases = await billing.restore().catch(unreachable);
