@@ -144,3 +144,15 @@ test('with a screen reader the way out is there at once', async () => {
   await start(app, 'pushups');
   expect(screen.getByText(WAY_OUT)).toBeOnTheScreen();
 });
+
+test('when Settings won’t open, the banner says so and the mission goes on', async () => {
+  const app = await renderDaywon({ permissions: { camera: 'denied' } });
+  await start(app, 'pushups');
+  app.phone.permissions.onOpenSettings = () => {
+    throw new Error('No activity');
+  };
+  await app.press(/^The camera is off/);
+  expect(screen.getByText(/^Settings didn’t open/)).toBeOnTheScreen();
+  await app.solve(3);
+  expect(app.phone.inspect().mornings[0].outcome).toBe('won');
+});

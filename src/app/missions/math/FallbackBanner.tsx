@@ -2,11 +2,13 @@ import { Banner, type BannerProps } from '@/components/Banner';
 import type { Fallback } from '@/domain/missions/missionRun';
 import { MISSIONS } from '@/domain/missions/missions';
 import { useAppState } from '@/hooks/useAppState';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 
 /** Says why math stands in for the planned mission, unless the sleeper chose it. */
 export function FallbackBanner() {
   const { permissions } = useServices();
+  const { attempt, refusal } = useAttempt();
   const run = useAppState((state) => state.run);
   const allowed = useAppState(({ permissions }) => permissions.camera === 'granted');
   if (!run?.fallback || run.fallback === 'wayOut') return null;
@@ -26,8 +28,10 @@ export function FallbackBanner() {
     cameraDenied: {
       icon: 'videocam-off',
       title: 'The camera is off, so it’s math today',
-      message: `Allow it in Settings to ${unit === 'reps' ? 'count' : 'take a'} ${name.toLowerCase()}.`,
-      onPress: () => permissions.camera.openSettings(),
+      message: refusal
+        ? 'Settings didn’t open. Allow the camera there after this mission.'
+        : `Allow it in Settings to ${unit === 'reps' ? 'count' : 'take a'} ${name.toLowerCase()}.`,
+      onPress: () => attempt(() => permissions.camera.openSettings()),
     },
     cameraFailed: {
       icon: 'videocam-off',
