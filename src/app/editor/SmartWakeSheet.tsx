@@ -26,7 +26,7 @@ export function SmartWakeSheet({
   onChange,
   onClose,
 }: PickerProps) {
-  const { permissions } = useServices();
+  const { device, permissions } = useServices();
   const { requestPermission } = useActions();
   const { attempt, refusal } = useAttempt();
   const health = useAppState((state) => state.permissions.health);
@@ -70,6 +70,9 @@ export function SmartWakeSheet({
             onPress={() => setWindow(minutes + STEP)}
           />
         </View>
+      )}
+      {device.platform === 'ios' && (
+        <Note tone="warning">An iPhone can ring early only while it is unlocked, with Daywon open.</Note>
       )}
       <Note>{`Phones often can’t supply sleep data in time. Then the alarm rings at ${setTime} as usual. Daywon only reads sleep data, and never keeps it.`}</Note>
       {health === 'denied' && (

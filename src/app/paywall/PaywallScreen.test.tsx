@@ -92,3 +92,19 @@ test('a build without the bedtime lock never mentions it', async () => {
   expect(screen.getByText(/^Phones often can’t supply sleep data/)).toBeOnTheScreen();
   expect(screen.queryByText(/bedtime lock/i)).toBeNull();
 });
+
+test.each([
+  ['ios', 1],
+  ['android', 0],
+])(
+  'on %s, Smart Wake’s need of an open app is shown %i times, before and after buying',
+  async (platform, times) => {
+    const { press } = await renderDaywon({ platform });
+    await press('Add alarm');
+    await press(/^Smart Wake/);
+    expect(screen.queryAllByText(/must be unlocked with Daywon open/)).toHaveLength(times);
+    await press(/^Continue with/);
+    expect(screen.getByText('Ring early in light sleep')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/only while it is unlocked/)).toHaveLength(times);
+  },
+);

@@ -15,15 +15,23 @@ const BENEFITS: Benefit[] = [
   { icon: 'play-skip-forward', title: `${SKIP_LIMIT} emergency skips a month` },
   { icon: 'stats-chart', title: 'Full history and achievements' },
   BEDTIME_LOCK,
-  {
-    icon: 'pulse',
-    title: 'Smart Wake, when sleep data allows',
-    caveat: 'Phones often can’t supply sleep data in time. Then your alarm rings at its set time.',
-  },
 ];
 
+const SMART_WAKE_CAVEATS = {
+  ios: 'Phones often can’t supply sleep data in time, and an iPhone must be unlocked with Daywon open. Otherwise your alarm rings at its set time.',
+  android: 'Phones often can’t supply sleep data in time. Then your alarm rings at its set time.',
+};
+
 export function Pitch() {
-  const { appLock } = useServices();
+  const { appLock, device } = useServices();
+  const benefits: Benefit[] = [
+    ...BENEFITS.filter((benefit) => appLock.available || benefit !== BEDTIME_LOCK),
+    {
+      icon: 'pulse',
+      title: 'Smart Wake, when sleep data allows',
+      caveat: SMART_WAKE_CAVEATS[device.platform],
+    },
+  ];
   return (
     <View style={styles.pitch}>
       <Sunrise low rising sun={42} sunAt={0.84} hills={18} />
@@ -33,7 +41,7 @@ export function Pitch() {
           Pro
         </Text>
       </Text>
-      <Benefits benefits={BENEFITS.filter((benefit) => appLock.available || benefit !== BEDTIME_LOCK)} />
+      <Benefits benefits={benefits} />
     </View>
   );
 }
