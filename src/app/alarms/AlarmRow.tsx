@@ -22,6 +22,8 @@ import type { AlarmQuestion } from './AlarmSheet';
 import { type SwipeAction, SwipeCard } from './SwipeCard';
 import { useSkipNext } from './useSkipNext';
 
+const NO_BREAK = '\u00a0';
+
 interface AlarmRowProps {
   alarm: Alarm;
   onEdit: () => void;
@@ -51,8 +53,8 @@ export function AlarmRow({ alarm, onEdit, onAsk }: AlarmRowProps) {
     describeMission(mission),
     days,
     alarm.label,
-    mission.smartWakeMinutes && 'Smart Wake',
-    mission.bedtimeLockAt && `Lock from ${formatTime(mission.bedtimeLockAt, locale)}`,
+    mission.smartWakeMinutes && `Smart${NO_BREAK}Wake`,
+    mission.bedtimeLockAt && `Lock from ${formatTime(mission.bedtimeLockAt, locale).replace(' ', NO_BREAK)}`,
   ].filter(Boolean);
   const ink = alarm.enabled ? colors.text : colors.secondaryText;
 

@@ -7,13 +7,13 @@ const NAMED_DAYS: Record<string, string> = { '0123456': 'Every day', '12345': 'W
 
 export function describeDays({ repeatDays, date }: Schedule, locale: Locale): string {
   if (date) return formatDate(date, 'short', locale);
-  return (
-    NAMED_DAYS[[...repeatDays].sort().join('')] ??
-    weekdaysFrom(locale.firstWeekday)
-      .filter((day) => repeatDays.includes(day))
-      .map((day) => formatWeekday(day, 'weekdayShort', locale))
-      .join(', ')
-  );
+  const named = NAMED_DAYS[[...repeatDays].sort().join('')];
+  if (named) return named;
+  const week = weekdaysFrom(locale.firstWeekday);
+  const days = week.filter((day) => repeatDays.includes(day));
+  const names = days.map((day) => formatWeekday(day, 'weekdayShort', locale));
+  const isRun = days.length > 2 && week.join('').includes(days.join(''));
+  return isRun ? `${names[0]} to ${names.at(-1)}` : names.join(', ');
 }
 
 /** "7:00 AM alarm", or "7:00 AM alarm “Gym”". */
