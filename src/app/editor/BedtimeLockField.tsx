@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Note } from '@/components/Note';
@@ -11,10 +12,15 @@ import { useServices } from '@/hooks/useServices';
 
 import { RowNotes } from './RowNotes';
 import type { FieldProps } from './useDraft';
+import type { Reveal } from './useReveal';
+
+/** Enough to keep the switch in sight. */
+const HEADROOM = 120;
 
 interface BedtimeLockFieldProps extends FieldProps {
   onTurnOn: () => void;
   onPickTime: () => void;
+  reveal: Reveal;
   /** Its refusal, if it has one. */
   children: ReactNode;
 }
@@ -24,6 +30,7 @@ export function BedtimeLockField({
   onChange,
   onTurnOn,
   onPickTime,
+  reveal,
   children,
 }: BedtimeLockFieldProps) {
   const { screenTime } = useServices().permissions;
@@ -37,6 +44,14 @@ export function BedtimeLockField({
   }));
   const on = bedtimeLockAt !== null;
 
+  // The switch is the form's last row, so the time that it starts with would appear out of sight.
+  const details = useRef<View>(null);
+  const wasOn = useRef(on);
+  useEffect(() => {
+    if (on && !wasOn.current) reveal(details.current, HEADROOM);
+    wasOn.current = on;
+  }, [on, reveal]);
+
   return (
     <>
       <Row
@@ -46,14 +61,14 @@ export function BedtimeLockField({
         onPress={on ? () => onChange({ bedtimeLockAt: null }) : onTurnOn}
       />
       {on && isPro && (
-        <>
+        <View ref={details} collapsable={false}>
           <Row title="Lock from" value={formatTime(bedtimeLockAt, locale)} onPress={onPickTime} />
           <Row
             title="Apps to lock"
             value={hasApps ? 'Chosen' : 'None yet'}
             onPress={() => attempt(chooseLockedApps)}
           />
-        </>
+        </View>
       )}
       <RowNotes>
         {on && isPro && (

@@ -148,6 +148,7 @@ export function EditorScreen(props: RouteProps<'Editor'>) {
             {appLock.available && (
               <BedtimeLockField
                 {...field}
+                reveal={reveal}
                 onTurnOn={() => choosePro('bedtimeLock')}
                 onPickTime={() => setSheet('lockTime')}
               >

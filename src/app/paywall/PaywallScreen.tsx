@@ -26,8 +26,8 @@ import { PlanCard } from './PlanCard';
 import { describeCharge, describePrice, PLAN_NAMES } from './planWords';
 import { useCheckout } from './useCheckout';
 
-/** Below this height the small print scrolls, and only the price stays under the button. */
-const TALL_PHONE = 700;
+/** Below this height the small print would hide the third plan, so it scrolls, and only the price stays put. */
+const TALL_PHONE = 780;
 
 export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
   const { device } = useServices();
