@@ -28,6 +28,40 @@ test('the phone can be driven as soon as the page is there, and a long history c
   expect(await page.evaluate(() => window.atFirst)).toEqual(before);
 });
 
+test('a new phone switched to Android isn’t asked for alarms, which Android grants at install', async () => {
+  await phone.freshInstall({ now: at('06:00'), zone: ZONE });
+  await tap('Android');
+  await tap('Skip');
+  await tap('Continue');
+  expect(await page.getByRole('dialog').innerText()).toMatch(/notifications/);
+});
+
+test('iOS’s last notification stays on the lock screen, and leaves the home screen’s widgets clear', async () => {
+  await phone.reset({ now: at('06:00'), zone: ZONE });
+  await addDaily();
+  for (const key of ['Force-quit', 'Lock', 'Jump to the next alarm', '+30 min']) await tap(key);
+  expect(await page.getByRole('alertdialog').count()).toBe(1);
+  await tap('Home');
+  expect(await page.getByRole('alertdialog').count()).toBe(0);
+});
+
+test('the third plan, and the time that a new bedtime lock starts with, show without scrolling', async () => {
+  const isOnTop = (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  };
+  const inSight = async (part) => page.waitForFunction(isOnTop, await part.elementHandle());
+  await phone.reset({ now: at('06:00'), zone: ZONE });
+  await tap('Add alarm');
+  await tap(/^Bedtime lock/, 'switch');
+  await inSight(control('radio', /^Lifetime/));
+  await tap(/^Continue with/);
+  await tap('Scrollo', 'switch');
+  await tap('Done');
+  await inSight(control('button', /^Lock from/));
+  await inSight(page.getByText(/^They unlock when/));
+});
+
 onBothPlatforms((platform) => {
   test('the panel takes a visitor through a first morning, and the alert really sounds', async () => {
     await tap('Add alarm');

@@ -79,12 +79,21 @@ export function remoteControl(browser: BrowserPhone) {
     freshInstall: (start: Start) => install(start, false),
     /** The app's data, purchases and settings move to a phone of the other kind, which holds no alarms yet. */
     setPlatform: (platform: Device['platform']) =>
-      run((phone) =>
-        browser.replace(
-          { ...phone.save(), platform, onboarded: false, scheduler: undefined, widgets: undefined },
+      run((phone) => {
+        const permissions = { ...phone.permissions.choices };
+        if (permissions.alarms === 'undetermined') permissions.alarms = choicesAtInstall(platform).alarms;
+        return browser.replace(
+          {
+            ...phone.save(),
+            platform,
+            permissions,
+            onboarded: false,
+            scheduler: undefined,
+            widgets: undefined,
+          },
           'kept',
-        ),
-      ),
+        );
+      }),
 
     advanceTo: (instant: string) => run(({ clock }) => browser.pass(instantOf(instant) - clock.now())),
     advanceBy: (ms: number) => run(() => browser.pass(ms)),

@@ -12,7 +12,7 @@ export function AlarmAlert({ browser }: BrowserProps) {
   const { phone } = browser;
   const { scheduler } = phone;
   const swipe = useSwipe(window.phone.swipeAway);
-  if (!scheduler.alert) return null;
+  if (!scheduler.alert || (scheduler.alert.spent && !phone.locked)) return null;
 
   const { style, title, body } = scheduler.alert;
   const fills = alertFillsScreen(phone);

@@ -98,7 +98,12 @@ export class FakeIos extends FakeSystem<IosHeld> {
     const shown = (alerting ?? banner)?.alert;
     if (!shown) return null;
     const words = shown.role === 'close' ? { title: 'Time’s up', body: shown.alarm.title } : shown.alarm;
-    return { style: alerting ? 'alarm' : 'notification', title: words.title, body: words.body };
+    return {
+      style: alerting ? 'alarm' : 'notification',
+      title: words.title,
+      body: words.body,
+      spent: !alerting && banner?.until === null,
+    };
   }
 
   get nextRingAt() {

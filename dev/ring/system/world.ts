@@ -66,4 +66,6 @@ export interface RingAlert {
   style: 'alarm' | 'notification' | 'fullScreen';
   title: string;
   body: string;
+  /** An iOS notification whose sound is over stays on the lock screen, but no longer covers a phone in use. */
+  spent?: boolean;
 }
