@@ -44,6 +44,8 @@ export function Row({
       {value}
     </Text>
   ) : null;
+  // Voice control matches a name against the words in the order that they are drawn.
+  const asDrawn = stacked ? [value, detail] : [detail, value];
   const content = (
     <>
       {icon && !stacked && <Icon name={icon} size={22} color={iconColor ?? color} />}
@@ -70,7 +72,7 @@ export function Row({
     <Touchable
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={checked}
-      aria-label={[title, pro && 'Pro', value, detail].filter(Boolean).join(', ')}
+      aria-label={[title, pro && 'Pro', ...asDrawn].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

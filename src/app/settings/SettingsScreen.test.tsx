@@ -11,17 +11,17 @@ test('a permission is asked for or opened in the system’s settings, and is rea
   phone.permissions.onOpenSettings = jest.fn();
   await press('Settings');
   await press('Notifications, Not asked');
-  await press(/^Camera, Not allowed/);
+  await press('Camera, You get math instead, Not allowed');
   expect(phone.permissions.prompted).toEqual(['notifications']);
   expect(phone.permissions.onOpenSettings.mock.calls).toEqual([['camera']]);
-  expect(screen.getByLabelText('Health access, Requested, No sleep data in 8 hours')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Health access, No sleep data in 8 hours, Requested')).toBeOnTheScreen();
 
   await phone.leaveApp();
   await phone.setPermission('camera', true);
   phone.sleepReader.samples = [{ start: '2027-01-11T09:00:00Z', end: '2027-01-11T10:00:00Z', stage: 'core' }];
   await phone.openApp();
   expect(screen.getByLabelText('Camera, Allowed')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Health access, Requested, Sleep data is arriving')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Health access, Sleep data is arriving, Requested')).toBeOnTheScreen();
 });
 
 test('a third rest day and a change that can’t be saved are refused with the reason', async () => {
