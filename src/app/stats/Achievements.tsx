@@ -38,11 +38,11 @@ export function Achievements({ onOpen }: AchievementsProps) {
       <View style={styles.grid}>
         {all.map((standing) => {
           const { rules, reached, unlockedAt, needsPro } = standing;
-          const progress = unlockedAt ? 'Unlocked' : `${formatCount(reached)} / ${formatCount(rules.goal)}`;
+          const progress = unlockedAt ? 'Unlocked' : `${formatCount(reached)} of ${formatCount(rules.goal)}`;
           return (
             <View key={rules.key} style={asList ? styles.whole : styles.third}>
               <Touchable
-                aria-label={`${rules.title}, ${progress.replace('/', 'of')}${needsPro ? ', Pro' : ''}`}
+                aria-label={`${rules.title}, ${progress}${needsPro ? ', Pro' : ''}`}
                 onPress={() => onOpen(standing)}
                 style={[styles.tile, asList && styles.inLine]}
               >
