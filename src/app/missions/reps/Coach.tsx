@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -54,6 +54,21 @@ export function Coach({ exercise, session }: CoachProps) {
     if (advice) feedback.announce(`${title}. ${advice}`);
   }, [feedback, title, advice]);
 
+  const gauge = useMemo(
+    () => (
+      <>
+        <DepthGauge session={session} />
+        <View style={styles.privacy}>
+          <Icon inline name="lock-closed" size={13} color={colors.secondaryText} />
+          <Text preset="secondary" style={styles.promise}>
+            Video never leaves this phone
+          </Text>
+        </View>
+      </>
+    ),
+    [session],
+  );
+
   return (
     <View style={styles.card}>
       <Text preset="title" maxScale={1} centered>
@@ -64,15 +79,7 @@ export function Coach({ exercise, session }: CoachProps) {
           {advice}
         </Text>
       ) : (
-        <>
-          <DepthGauge session={session} />
-          <View style={styles.privacy}>
-            <Icon inline name="lock-closed" size={13} color={colors.secondaryText} />
-            <Text preset="secondary" style={styles.promise}>
-              Video never leaves this phone
-            </Text>
-          </View>
-        </>
+        gauge
       )}
     </View>
   );

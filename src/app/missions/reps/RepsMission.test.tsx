@@ -51,9 +51,9 @@ test('the hint comes 20 s after the last sight of anyone, and goes when they are
   show([170, null]);
   await phone.advanceBy(19_000);
   show([null]);
-  expect(screen.queryByText("Can't see you")).toBeNull();
+  expect(screen.queryByText('Can’t see you')).toBeNull();
   await phone.advanceBy(1000);
-  expect(screen.getByText("Can't see you")).toBeTruthy();
+  expect(screen.getByText('Can’t see you')).toBeTruthy();
   show([170, 115, 115]);
   expect(screen.getByText('A little lower')).toBeTruthy();
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { MISSIONS } from '@/domain/missions/missions';
@@ -40,18 +40,29 @@ export function RepsMission({
     [session, target, feedback, onCameraFrame, onProgress],
   );
 
+  // Neither changes with the count, and both are mostly SVG, which is slow to render.
+  const overlay = useMemo(
+    () => (
+      <>
+        {lamp && <Lamp />}
+        <Shades />
+        <Skeleton session={session} />
+      </>
+    ),
+    [lamp, session],
+  );
+  const coach = useMemo(() => <Coach exercise={exercise} session={session} />, [exercise, session]);
+
   return (
     <MissionFrame
       title={MISSIONS[exercise].name}
       backdrop={
         <>
           <poseDetector.Camera exercise={exercise} onSighting={see} onFailure={onCameraFailure} />
-          {lamp && <Lamp />}
-          <Shades />
-          <Skeleton session={session} />
+          {overlay}
         </>
       }
-      footer={<Coach exercise={exercise} session={session} />}
+      footer={coach}
     >
       <RepCount done={done} target={target} turns={turns} />
     </MissionFrame>

@@ -9,7 +9,7 @@ interface Hint {
 
 const shared = {
   stillNobody: {
-    title: "Can't see you",
+    title: 'Can’t see you',
     advice: 'Step back until your whole body is in view, and turn on a light.',
   },
   goDown: { title: 'Go down' },
