@@ -1,5 +1,6 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
+import { remembered } from '@/domain/remembered';
 import { parseJson } from '@/store/persistence/parseJson';
 
 import type { SavedPhone } from '../FakePhone';
@@ -15,21 +16,21 @@ const PACKED_FROM_LENGTH = 4000;
 const PACKED = /^packed (\d+) /;
 
 /** A damaged entry reaches the app as the garbage that it is. */
-function unpack(entry: string): string {
+const unpack = remembered((entry: string) => {
   try {
-    return PACKED.test(entry) ? strFromU8(inflateSync(strToU8(entry.replace(PACKED, ''), true))) : entry;
+    return strFromU8(inflateSync(strToU8(entry.replace(PACKED, ''), true)));
   } catch {
     return entry;
   }
-}
+});
 
 /** One entry for each key, so that a launch reads no more than the app asks for. */
 export const localDisk: Disk = {
   keys: () =>
     Object.keys(localStorage).flatMap((key) => (key.startsWith(DISK) ? key.slice(DISK.length) : [])),
   get(key) {
-    const entry = localStorage.getItem(DISK + key);
-    return entry === null ? undefined : unpack(entry);
+    const entry = localStorage.getItem(DISK + key) ?? undefined;
+    return entry && PACKED.test(entry) ? unpack(entry) : entry;
   },
   lengthOf(key) {
     const entry = localStorage.getItem(DISK + key) ?? '';
