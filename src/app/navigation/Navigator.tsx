@@ -23,6 +23,7 @@ import { LegalScreen } from '../legal/LegalScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { RecentWeeks } from '../stats/RecentWeeks';
 import { StatsScreen } from '../stats/StatsScreen';
 import type { Routes } from './routes';
 
@@ -64,23 +65,25 @@ export function Navigator({ routes, onRoutesChange, link, onLinkFollowed }: Navi
         onStateChange={onRoutesChange}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, animation: reduceMotion ? 'fade' : 'default' }}
-          screenLayout={({ children }) => <Focus>{children}</Focus>}
-        >
-          {onboarding ? (
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          ) : (
-            <>
-              <Stack.Screen name="Alarms" component={AlarmsScreen} />
-              <Stack.Screen name="Editor" component={EditorScreen} options={fromBelow} />
-              <Stack.Screen name="Stats" component={StatsScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="Paywall" component={PaywallScreen} options={fromBelow} />
-              <Stack.Screen name="Legal" component={LegalScreen} />
-            </>
-          )}
-        </Stack.Navigator>
+        <RecentWeeks>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, animation: reduceMotion ? 'fade' : 'default' }}
+            screenLayout={({ children }) => <Focus>{children}</Focus>}
+          >
+            {onboarding ? (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            ) : (
+              <>
+                <Stack.Screen name="Alarms" component={AlarmsScreen} />
+                <Stack.Screen name="Editor" component={EditorScreen} options={fromBelow} />
+                <Stack.Screen name="Stats" component={StatsScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Paywall" component={PaywallScreen} options={fromBelow} />
+                <Stack.Screen name="Legal" component={LegalScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+        </RecentWeeks>
       </NavigationContainer>
     </GestureHandlerRootView>
   );

@@ -93,6 +93,16 @@ test('with Pro a distant month is read only when chosen, and a failed read can b
   expect(wins()).toBeLessThan(5);
 });
 
+test('a week in a closed month is there as Stats opens, and gone after an erase', async () => {
+  const { phone, press, buyPro } = await withHistory(800);
+  await buyPro();
+  phone.storage.delayMs = 1000;
+  await press('Stats');
+  expect(screen.getByLabelText('Week of Dec 14: 71% won')).toBeOnTheScreen();
+  await phone.act((actions) => actions.eraseAll());
+  expect(screen.getByLabelText('Week of Dec 14: no mornings')).toBeOnTheScreen();
+});
+
 test('history that can’t be read never looks like day one', async () => {
   const { phone, press } = await withHistory(5);
   await phone.forceQuit();

@@ -8,15 +8,15 @@ import { space } from '@/constants/theme';
 import { countedMornings, type MissionFilter } from '@/domain/stats/counted';
 import { firstRecentMonday, needsPro, recentMondays, scoreWeek } from '@/domain/stats/weeks';
 import { completion, weekOf } from '@/domain/streaks/week';
-import { type LocalDate, mondayOf, monthOf } from '@/domain/time/calendar';
+import { type LocalDate, mondayOf } from '@/domain/time/calendar';
 import { formatDate } from '@/domain/time/words';
 import { useAppState, useLocale } from '@/hooks/useAppState';
 
 import { ChartCard } from './ChartCard';
 import type { HistoryProps } from './HistoryProps';
+import { useRecentWeeks } from './RecentWeeks';
 import { formatPercent } from './statWords';
 import { UnreadHistory } from './UnreadHistory';
-import { useHistory } from './useHistory';
 import { WeekBars } from './WeekBars';
 
 interface WeekViewProps extends HistoryProps {
@@ -34,10 +34,7 @@ export function WeekView({ today, firstDate, filter, onOpenDay, onUpgrade }: Wee
   const thisWeek = mondayOf(today);
   const mondays = recentMondays(today);
   const chosen = mondays.find((monday) => isPro && monday === picked) ?? thisWeek;
-  const { mornings, status, retry } = useHistory(
-    monthOf(isPro ? firstRecentMonday(today) : thisWeek),
-    monthOf(today),
-  );
+  const { mornings, status, retry } = useRecentWeeks();
   const counted = countedMornings(mornings, filter);
   const days = weekOf(chosen, counted, restDays);
 
