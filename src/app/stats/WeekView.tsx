@@ -6,7 +6,7 @@ import { WeekCard } from '@/components/WeekCard';
 import { WeekStrip } from '@/components/WeekStrip';
 import { space } from '@/constants/theme';
 import { countedMornings, type MissionFilter } from '@/domain/stats/counted';
-import { firstRecentMonday, needsPro, recentMondays, scoreWeek } from '@/domain/stats/weeks';
+import { needsPro, recentMondays, scoreWeek } from '@/domain/stats/weeks';
 import { completion, weekOf } from '@/domain/streaks/week';
 import { type LocalDate, mondayOf } from '@/domain/time/calendar';
 import { formatDate } from '@/domain/time/words';
