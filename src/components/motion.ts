@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 
 import { useDisplay } from './display';
@@ -22,7 +22,10 @@ export function useGlide(
 ): Animated.Value {
   const { reduceMotion } = useDisplay();
   const [value] = useState(() => new Animated.Value(reduceMotion ? toValue : from));
+  const unmovedFrom = useRef<number | null>(reduceMotion ? toValue : from);
   useEffect(() => {
+    if (unmovedFrom.current === toValue) return;
+    unmovedFrom.current = null;
     if (reduceMotion) return value.setValue(toValue);
     const glide = Animated.timing(value, { toValue, duration, delay, easing, useNativeDriver });
     glide.start();
