@@ -1,4 +1,5 @@
 import type { Alarm } from '../alarms/alarm';
+import { toAlertWords } from '../alarms/alertWords';
 import { describeMission, type Mission, MISSIONS, missionTarget } from '../missions/missions';
 import type { Result } from '../mornings/morning';
 import { clockFace, formatTime, type Locale } from '../time/words';
@@ -38,9 +39,10 @@ export const silentCard = ({ time }: Alarm, locale: Locale): Card =>
   notice('silent', ICONS.silent, 'Alarm can’t ring', `Tap to fix ${formatTime(time, locale)}`);
 
 export function ringingCard(mission: Mission, done: number): Card {
-  const card = { state: 'ringing', icon: ICONS.alarm, title: 'Ringing', line: 'Win your morning' } as const;
   const target = describeMission(mission);
-  if (done === 0) return { ...card, detail: `${target} to stop the ring`, action: 'Start mission' };
+  const alert = toAlertWords({ label: '', mission: target });
+  const card = { state: 'ringing', icon: ICONS.alarm, title: 'Ringing', line: alert.title } as const;
+  if (done === 0) return { ...card, detail: alert.body, action: 'Start mission' };
   const percent = Math.round((100 * done) / missionTarget(mission));
   return { ...card, detail: `${done} of ${target}`, action: 'Keep going', percent };
 }
